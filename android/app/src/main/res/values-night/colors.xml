@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FFC65C</color>
+</resources>

@@ -1,0 +1,106 @@
+import { dayInMonth, monthOf } from '../../../domain/calendar';
+import { loadAccount } from '../accounts/account';
+import { enrolSubscriber } from '../accounts/newSubscriber';
+import { customerNoRef, phoneRef, requireFree } from '../accounts/numbers';
+import type { Handler } from '../core/handlers';
+import { stableId } from '../core/ids';
+import { found } from '../core/refusal';
+import type { Server } from '../core/server';
+import { read, type Transaction } from '../core/transaction';
+import { switchPackage } from '../orders/switchPackage';
+import { unreadRouter } from '../wifi/routers';
+
+export const addSubscriber: Handler<'addSubscriber'> = (
+  call,
+  { packageId, requestId, ...details },
+) =>
+  call.transact(async tx => {
+    const { db } = call;
+    const customerId = stableId(details.phone, requestId);
+    const customerNo =
+      (await tx.get(db.customers.doc(customerId)))?.customerNo ??
+      (await enrolSubscriber(call, tx, {
+        ...details,
+        id: customerId,
+        plan: found(await tx.get(db.packages.doc(packageId)), 'packageId'),
+        billFrom: call.today(),
+      }));
+    return { customerId, customerNo };
+  });
+
+const linkRouter = async (
+  { db }: Server,
+  tx: Transaction,
+  customerId: string,
+  serial: string | null,
+): Promise<void> => {
+  const ref = db.routers.doc(customerId);
+  if (serial === null) {
+    tx.delete(ref);
+  } else if ((await tx.get(ref))?.serial !== serial) {
+    tx.set(ref, unreadRouter(customerId, serial));
+  }
+};
+
+export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
+  call.transact(async tx => {
+    const { db } = call;
+    const { customerId, packageId, routerSerial } = change;
+    const { customer, subscription } = await loadAccount(call, tx, customerId);
+    const { name = customer.name, customerNo = customer.customerNo } = change;
+    const [from, to] = [
+      customerNoRef(call, customer.customerNo),
+      customerNoRef(call, customerNo),
+    ];
+    if (!to.isEqual(from)) {
+      await requireFree(tx, to, 'customerNo');
+      tx.delete(from);
+      tx.create(to, { customerId });
+    }
+    tx.update(db.customers.doc(customerId), { name, customerNo });
+
+    const ref = db.subscriptions.doc(customerId);
+    const { startDate, renewalDay } = change;
+    if (startDate) {
+      tx.update(ref, { startDate });
+    }
+    if (renewalDay) {
+      // Within the same month, so that every month keeps exactly one bill.
+      const { nextBillDate: due } = subscription;
+      const nextBillDate = due && dayInMonth(monthOf(due), renewalDay);
+      tx.update(ref, { renewalDay, nextBillDate });
+    }
+    if (packageId && packageId !== subscription.packageId) {
+      const plan = found(await tx.get(db.packages.doc(packageId)), 'packageId');
+      await switchPackage(call, tx, customerId, plan);
+    }
+    if (routerSerial !== undefined) {
+      await linkRouter(call, tx, customerId, routerSerial);
+    }
+  });
+
+export const getSubscriber: Handler<'getSubscriber'> = async (call, by) => {
+  const { db } = call;
+  const [field = ''] = Object.keys(by);
+  const { customerId } =
+    'customerId' in by
+      ? by
+      : found(
+          await read(
+            'phone' in by
+              ? phoneRef(call, by.phone)
+              : customerNoRef(call, by.customerNo),
+          ),
+          field,
+        );
+  const [customer, subscription, router] = await Promise.all([
+    read(db.customers.doc(customerId)),
+    read(db.subscriptions.doc(customerId)),
+    read(db.routers.doc(customerId)),
+  ]);
+  return {
+    customer: found(customer, field),
+    subscription: found(subscription, field),
+    routerSerial: router?.serial ?? null,
+  };
+};

@@ -1,0 +1,66 @@
+import type {
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  Query,
+  Transaction as FirestoreTransaction,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+
+type Ref<T> = DocumentReference<T>;
+
+/**
+ * A Firestore transaction whose writes wait until its work is done, so that
+ * steps which each read and write can be combined. Reads never see those writes.
+ */
+export interface Transaction {
+  get<T>(ref: Ref<T>): Promise<T | undefined>;
+  getAll<T>(refs: Ref<T>[]): Promise<(T | undefined)[]>;
+  list<T>(query: Query<T>): Promise<T[]>;
+  create<T>(ref: Ref<T>, record: NoInfer<WithFieldValue<T>>): void;
+  set<T>(ref: Ref<T>, record: NoInfer<WithFieldValue<T>>): void;
+  update<T>(ref: Ref<T>, fields: NoInfer<Partial<T>>): void;
+  delete<T>(ref: Ref<T>): void;
+  /** For calls to a port, which must not repeat when a transaction re-runs. */
+  afterCommit(effect: () => Promise<unknown>): void;
+}
+
+export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+
+export const read = async <T>(ref: Ref<T>): Promise<T | undefined> =>
+  (await ref.get()).data();
+
+export const list = async <T>(query: Query<T>): Promise<T[]> =>
+  (await query.get()).docs.map(doc => doc.data());
+
+const attempt = async <T>(
+  native: FirestoreTransaction,
+  work: (tx: Transaction) => Promise<T>,
+) => {
+  const writes: (() => void)[] = [];
+  const effects: (() => Promise<unknown>)[] = [];
+  const result = await work({
+    get: async ref => (await native.get(ref)).data(),
+    getAll: async refs =>
+      refs.length ? (await native.getAll(...refs)).map(doc => doc.data()) : [],
+    list: async query => (await native.get(query)).docs.map(doc => doc.data()),
+    create: (ref, record) => writes.push(() => native.create(ref, record)),
+    set: (ref, record) => writes.push(() => native.set(ref, record)),
+    update: (ref, fields) =>
+      writes.push(() => native.update(ref, fields as DocumentData)),
+    delete: ref => writes.push(() => native.delete(ref)),
+    afterCommit: effect => effects.push(effect),
+  });
+  writes.forEach(write => write());
+  return { result, effects };
+};
+
+export const transactIn =
+  (firestore: Firestore): Transact =>
+  async work => {
+    const { result, effects } = await firestore.runTransaction(native =>
+      attempt(native, work),
+    );
+    await Promise.all(effects.map(effect => effect()));
+    return result;
+  };

@@ -1,0 +1,86 @@
+import { instant } from '../../../domain/calendar';
+import { formatDay } from '../../../domain/dateText';
+import type { Installation } from '../../../domain/records';
+import { enrolSubscriber } from '../accounts/newSubscriber';
+import type { Handler } from '../core/handlers';
+import { found, refusal } from '../core/refusal';
+import type { Server } from '../core/server';
+import type { Transaction } from '../core/transaction';
+import { sendWhatsApp } from '../notifications/whatsApp';
+
+const enrol = async (
+  server: Server,
+  tx: Transaction,
+  request: Installation,
+  routerSerial: string,
+): Promise<string> => {
+  const { db } = server;
+  const { id } = db.customers.doc();
+  const today = server.today();
+  await enrolSubscriber(server, tx, {
+    id,
+    name: request.name,
+    phone: request.phoneE164,
+    language: request.language,
+    plan: (await tx.get(db.packages.doc(request.packageId))) ?? request.package,
+    startDate: today,
+    billFrom: today,
+    routerSerial,
+  });
+  // Billed today also on the 29th to the 31st, which renew on the 28th.
+  tx.update(db.subscriptions.doc(id), { nextBillDate: today });
+  return id;
+};
+
+export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
+  call,
+  change,
+) => {
+  const { reference, status } = change;
+  const ref = call.db.installationRequests.doc(reference);
+  const { request, changed } = await call.transact(async tx => {
+    const stored = found(await tx.get(ref), 'reference');
+    const visitDate =
+      status === 'scheduled' ? change.visitDate : stored.visitDate;
+    if (stored.status === status && stored.visitDate === visitDate) {
+      return { request: stored, changed: false };
+    }
+    if (stored.status === 'installed') {
+      throw refusal('conflict', {
+        field: 'status',
+        message: 'This request is installed; change the subscriber instead',
+      });
+    }
+    if (status === 'scheduled' && change.visitDate < call.today()) {
+      throw refusal('invalid-input', {
+        field: 'visitDate',
+        message: 'visitDate: that day has passed',
+      });
+    }
+    const next = {
+      ...stored,
+      status,
+      timeline: [...stored.timeline, { status, at: instant(call.now()) }],
+      visitDate,
+      rejectionReason: status === 'rejected' ? change.reason : null,
+      customerId:
+        status === 'installed'
+          ? await enrol(call, tx, stored, change.routerSerial)
+          : null,
+    };
+    tx.set(ref, next);
+    return { request: next, changed: true };
+  });
+
+  const { customerId, phoneE164, language, visitDate, rejectionReason } =
+    request;
+  const outcome =
+    changed &&
+    (await sendWhatsApp(call, phoneE164, `installation_${status}`, language, {
+      reference,
+      visitDate: visitDate ? formatDay(visitDate, language, 'weekday') : '',
+      // WhatsApp refuses a parameter with a line break or a run of spaces.
+      reason: rejectionReason?.replace(/\s+/g, ' ') ?? '',
+    }));
+  return { customerId, told: outcome === 'accepted' };
+};

@@ -1,0 +1,62 @@
+import { randomInt } from 'node:crypto';
+import { CODE_LENGTH } from '../../../domain/code';
+import { settings } from '../../../domain/settings';
+import { holderOfPhone } from '../accounts/numbers';
+import { requireAdapter } from '../core/askAdapter';
+import type { Handler } from '../core/handlers';
+import { spend } from '../core/rateLimit';
+import { refusal } from '../core/refusal';
+import { sendWhatsApp } from '../notifications/whatsApp';
+import { refusalToSend, withNewCode, withoutUnsentCode } from './codeState';
+import {
+  hashCode,
+  loadCodeState,
+  saveCodeState,
+  signInCalls,
+} from './codeStore';
+
+const { codeSeconds, resendSeconds } = settings.signIn;
+
+export const newCode = (): string =>
+  String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
+export const requestCode: Handler<'requestCode'> = async (
+  call,
+  { phone, language },
+) => {
+  requireAdapter(call, 'whatsApp');
+  await spend(call, signInCalls, call.address);
+  const code = newCode();
+  const codeHash = hashCode(call, phone, code);
+
+  await call.transact(async tx => {
+    const [holder, state] = await Promise.all([
+      holderOfPhone(call, tx, phone),
+      loadCodeState(call, tx, phone),
+    ]);
+    if (!holder) {
+      throw refusal('not-registered');
+    }
+    const refused = refusalToSend(state, call.now());
+    if (refused) {
+      throw refusal(refused.reason, refused);
+    }
+    saveCodeState(call, tx, phone, withNewCode(state, codeHash, call.now()));
+  });
+
+  const outcome = await sendWhatsApp(call, phone, 'sign_in_code', language, {
+    code,
+    minutes: String(codeSeconds / 60),
+  });
+  // When the outcome is unknown the code may yet arrive, so it stays valid.
+  if (outcome === 'refused') {
+    await call.transact(async tx => {
+      const state = await loadCodeState(call, tx, phone);
+      if (state.codeHash === codeHash) {
+        saveCodeState(call, tx, phone, withoutUnsentCode(state));
+      }
+    });
+    throw refusal('unavailable');
+  }
+  return { expiresInSeconds: codeSeconds, resendInSeconds: resendSeconds };
+};

@@ -1,0 +1,75 @@
+import * as logger from 'firebase-functions/logger';
+import { SECOND } from '../../../domain/calendar';
+import { issueBills } from '../billing/issue';
+import { remindOfBills } from '../billing/reminders';
+import type { Server } from '../core/server';
+import { deliverNotices } from '../notifications/deliver';
+import { endAddOns, lapseOrders } from '../orders/expiry';
+import { reconcilePayments } from '../payments/reconcile';
+import { discardPhotos } from '../tickets/photos';
+import { announceRouters } from '../wifi/announcements';
+import { failLateJobs } from '../wifi/jobs';
+import type { SweepStep } from './steps';
+
+export const SWEEP_TIMEOUT_SECONDS = 540;
+
+export interface SweepBudget {
+  milliseconds: number;
+  recordsPerSecond: number;
+}
+
+const BUDGET: SweepBudget = {
+  milliseconds: (SWEEP_TIMEOUT_SECONDS - 60) * SECOND,
+  // Firestore's limit for a cold collection, and for an index on a rising time.
+  recordsPerSecond: 500,
+};
+
+/**
+ * In order, each with the part of the budget by which it must stop, so that a
+ * slow gateway cannot starve the bills, nor the bills their deliveries.
+ * Payments come first: a lost webhook is healed before anyone is reminded.
+ */
+const STEPS: [step: SweepStep, stopBy: number][] = [
+  [reconcilePayments, 0.2],
+  [issueBills, 0.6],
+  [remindOfBills, 0.7],
+  [lapseOrders, 0.75],
+  [endAddOns, 0.75],
+  [failLateJobs, 0.75],
+  [announceRouters, 0.75],
+  [discardPhotos, 0.75],
+  [deliverNotices, 1],
+];
+
+export interface SweepReport {
+  counts: Record<string, number>;
+  /** False when time ran out; the next run carries on. */
+  finished: boolean;
+}
+
+export const runSweep = async (
+  server: Server,
+  budget: Partial<SweepBudget> = {},
+): Promise<SweepReport> => {
+  const { milliseconds, recordsPerSecond } = { ...BUDGET, ...budget };
+  const startedAt = Date.now();
+  const report: SweepReport = { counts: {}, finished: true };
+  const count = (outcome: string) => {
+    report.counts[outcome] = (report.counts[outcome] ?? 0) + 1;
+  };
+  for (const [step, stopBy] of STEPS) {
+    const hasTime = () => {
+      const inTime = Date.now() - startedAt < milliseconds * stopBy;
+      report.finished &&= inTime;
+      return inTime;
+    };
+    try {
+      await step({ ...server, recordsPerSecond, hasTime, count });
+    } catch (error) {
+      count('failed');
+      logger.error(`The sweep's step ${step.name} failed`, error);
+    }
+  }
+  logger.info('Sweep', { ...report.counts, finished: report.finished });
+  return report;
+};

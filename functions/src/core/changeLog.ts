@@ -24,9 +24,9 @@ export const recordingChanges = (
   input: unknown,
 ): Transact => {
   let recorded = false;
-  return work => {
+  return (work, options) => {
     if (recorded) {
-      return transact(work);
+      return transact(work, options);
     }
     recorded = true;
     const entry = db.changes.doc();
@@ -39,6 +39,6 @@ export const recordingChanges = (
         createdAt: instant(now()),
       });
       return work(tx);
-    });
+    }, options);
   };
 };

@@ -6,6 +6,7 @@ import type {
   Transaction as FirestoreTransaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
+import { inTurn } from './turns';
 
 type Ref<T> = DocumentReference<T>;
 
@@ -25,7 +26,19 @@ export interface Transaction {
   afterCommit(effect: () => Promise<unknown>): void;
 }
 
-export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+export interface TransactOptions {
+  /**
+   * A document that many callers may change at once. Transactions that name it
+   * take turns within one process, instead of aborting each other until their
+   * retries run out. Between processes, Firestore's locks are the guarantee.
+   */
+  queueOn?: { path: string };
+}
+
+export type Transact = <T>(
+  work: (tx: Transaction) => Promise<T>,
+  options?: TransactOptions,
+) => Promise<T>;
 
 export const read = async <T>(ref: Ref<T>): Promise<T | undefined> =>
   (await ref.get()).data();
@@ -57,10 +70,11 @@ const attempt = async <T>(
 
 export const transactIn =
   (firestore: Firestore): Transact =>
-  async work => {
-    const { result, effects } = await firestore.runTransaction(native =>
-      attempt(native, work),
-    );
+  async (work, { queueOn } = {}) => {
+    const run = () => firestore.runTransaction(native => attempt(native, work));
+    const { result, effects } = await (queueOn
+      ? inTurn(queueOn.path, run)
+      : run());
     await Promise.all(effects.map(effect => effect()));
     return result;
   };

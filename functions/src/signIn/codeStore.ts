@@ -15,12 +15,18 @@ export const signInCalls: Rate = {
 export const hashCode = (server: Server, phone: string, code: string): string =>
   keyedHash(server.secret(), 'signInCode', phone, code);
 
-export const loadCodeState = async (
-  { db }: Server,
-  tx: Transaction,
+/** A transaction on one number's code. */
+export const withCodeState = <T>(
+  server: Server,
   phone: string,
-): Promise<CodeState> =>
-  (await tx.get(db.signInCodes.doc(phone))) ?? NO_HISTORY;
+  work: (tx: Transaction, state: CodeState) => Promise<T>,
+): Promise<T> => {
+  const stored = server.db.signInCodes.doc(phone);
+  return server.transact(
+    async tx => work(tx, (await tx.get(stored)) ?? NO_HISTORY),
+    { queueOn: stored },
+  );
+};
 
 export const saveCodeState = (
   { db, now }: Server,

@@ -10,9 +10,9 @@ import { sendWhatsApp } from '../notifications/whatsApp';
 import { refusalToSend, withNewCode, withoutUnsentCode } from './codeState';
 import {
   hashCode,
-  loadCodeState,
   saveCodeState,
   signInCalls,
+  withCodeState,
 } from './codeStore';
 
 const { codeSeconds, resendSeconds } = settings.signIn;
@@ -29,12 +29,8 @@ export const requestCode: Handler<'requestCode'> = async (
   const code = newCode();
   const codeHash = hashCode(call, phone, code);
 
-  await call.transact(async tx => {
-    const [holder, state] = await Promise.all([
-      holderOfPhone(call, tx, phone),
-      loadCodeState(call, tx, phone),
-    ]);
-    if (!holder) {
+  await withCodeState(call, phone, async (tx, state) => {
+    if (!(await holderOfPhone(call, tx, phone))) {
       throw refusal('not-registered');
     }
     const refused = refusalToSend(state, call.now());
@@ -50,8 +46,7 @@ export const requestCode: Handler<'requestCode'> = async (
   });
   // When the outcome is unknown the code may yet arrive, so it stays valid.
   if (outcome === 'refused') {
-    await call.transact(async tx => {
-      const state = await loadCodeState(call, tx, phone);
+    await withCodeState(call, phone, async (tx, state) => {
       if (state.codeHash === codeHash) {
         saveCodeState(call, tx, phone, withoutUnsentCode(state));
       }

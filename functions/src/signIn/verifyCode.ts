@@ -9,9 +9,9 @@ import type { Transaction } from '../core/transaction';
 import { judgeGuess, refusalToJudge } from './codeState';
 import {
   hashCode,
-  loadCodeState,
   saveCodeState,
   signInCalls,
+  withCodeState,
 } from './codeStore';
 import { openSignIn } from './signIns';
 
@@ -38,8 +38,7 @@ export const verifyCode: Handler<'verifyCode'> = async (
   await spend(call, signInCalls, call.address);
   const guessHash = hashCode(call, phone, code);
 
-  const verdict = await call.transact(async tx => {
-    const state = await loadCodeState(call, tx, phone);
+  const verdict = await withCodeState(call, phone, async (tx, state) => {
     const unjudged = refusalToJudge(state, call.now());
     if (unjudged) {
       return { refused: unjudged };

@@ -1,4 +1,7 @@
 import { build } from 'esbuild';
+import { functions } from '../firebase.json';
 import { prepareBundle } from './functionsBundle';
 
-prepareBundle('functions/src/index.ts', 'build/functions').then(build);
+const [folder = functions.source] = process.argv.slice(2);
+
+prepareBundle('functions/src/index.ts', folder).then(build);

@@ -53,6 +53,58 @@ const list = <Filter extends z.ZodRawShape, Item extends z.ZodTypeAny>(
     z.object({ items: z.array(item), next: id.nullable() }),
   );
 
+/** With JSON's escapes, this stays under the 32 MB that a function accepts. */
+const IMPORT_MEGABYTES = 20;
+
+export const IMPORT_TOO_LARGE = `A file may have ${limits.importRows.toLocaleString(
+  'en',
+)} rows and ${IMPORT_MEGABYTES} MB at most. Split this one`;
+
+const remark = z.object({
+  row: z.number(),
+  /** The heading as the file has it. */
+  column: z.string(),
+  message: z.string(),
+});
+
+const importReport = z.object({
+  /** In a dry run, how many would be. A file with problems adds none. */
+  added: z.number(),
+  /** Registered already, with or without differences. */
+  unchanged: z.number(),
+  differences: z.array(remark),
+  problems: z.array(remark),
+  /** How many more there are than the two lists hold. */
+  unlisted: z.object({ differences: z.number(), problems: z.number() }),
+  ignoredColumns: z.array(z.string()),
+  /** Sound rows of new subscribers, also where other rows have problems. */
+  newRows: z.number(),
+  /** The first of those, as they were understood. */
+  preview: z.array(
+    z.object({
+      row: z.number(),
+      customerNo: z.string(),
+      name: z.string(),
+      phone: z.string(),
+      packageId: id,
+      startDate: day,
+      firstBillDate: day,
+      routerSerial: z.string().optional(),
+    }),
+  ),
+  firstBills: z.object({ from: day, to: day }).nullable(),
+});
+
+export type Remark = z.infer<typeof remark>;
+export type ImportReport = z.infer<typeof importReport>;
+
+/** What an import streams while it runs. */
+export interface ImportProgress {
+  step: 'checking' | 'adding';
+  done: number;
+  total: number;
+}
+
 /** Everything that the provider's systems ask of the `backOffice` callable. */
 export const backOfficeActions = {
   saveCatalogue: staff(catalogueSchema.strict(), nothing),
@@ -70,6 +122,13 @@ export const backOfficeActions = {
       requestId,
     }),
     z.object({ customerId: id, customerNo: z.string() }),
+  ),
+  importSubscribers: staff(
+    exactly({
+      csv: z.string().max(IMPORT_MEGABYTES * 1_000_000, IMPORT_TOO_LARGE),
+      dryRun: z.boolean(),
+    }),
+    importReport,
   ),
   updateSubscriber: staff(
     exactly({

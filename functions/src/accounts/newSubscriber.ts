@@ -26,14 +26,28 @@ export interface NewSubscriber {
   billFrom: Day;
 }
 
+export const firstBilling = ({
+  startDate,
+  billFrom,
+  renewalDay = renewalDayFor(startDate),
+}: Pick<NewSubscriber, 'startDate' | 'billFrom' | 'renewalDay'>): {
+  renewalDay: number;
+  nextBillDate: Day;
+} => ({
+  renewalDay,
+  nextBillDate: renewalOnOrAfter(
+    startDate > billFrom ? startDate : billFrom,
+    renewalDay,
+  ),
+});
+
 /** Only creates, so the commit fails if either number has been taken. */
 export const writeSubscriber = (
   server: Server,
   writer: Pick<Transaction, 'create'>,
   subscriber: NewSubscriber,
 ): void => {
-  const { id, customerNo, phone, plan, startDate, billFrom } = subscriber;
-  const renewalDay = subscriber.renewalDay ?? renewalDayFor(startDate);
+  const { id, customerNo, phone, plan, startDate } = subscriber;
   const { db } = server;
   writer.create(phoneRef(server, phone), { customerId: id });
   writer.create(customerNoRef(server, customerNo), { customerId: id });
@@ -60,12 +74,8 @@ export const writeSubscriber = (
     packageId: plan.id,
     package: plan,
     startDate,
-    renewalDay,
     status: 'active',
-    nextBillDate: renewalOnOrAfter(
-      startDate > billFrom ? startDate : billFrom,
-      renewalDay,
-    ),
+    ...firstBilling(subscriber),
     ...addOnFields([]),
     suspensionReason: null,
     reconnectingSince: null,

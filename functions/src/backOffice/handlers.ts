@@ -6,6 +6,7 @@ import { replyToTicket, setTicketStatus } from '../tickets/agents';
 import { recordUsage } from '../usage/recordUsage';
 import { reportRouter } from '../wifi/announcements';
 import { changePhone, clearSignInLock, setAccountStatus } from './access';
+import { importSubscribers } from './import/importSubscribers';
 import { lists } from './lists';
 import { recordOfficePayment, settlePaymentReview, voidBill } from './money';
 import { saveCatalogue } from './saveCatalogue';
@@ -15,6 +16,7 @@ export const backOfficeHandlers: Handlers<typeof backOfficeActions> = {
   ...lists,
   saveCatalogue,
   addSubscriber,
+  importSubscribers,
   updateSubscriber,
   getSubscriber,
   setAccountStatus,

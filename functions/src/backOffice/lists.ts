@@ -19,7 +19,9 @@ const pageOf = async <T>(
 ): Promise<Page<T>> => {
   let query: Query<T> = collection.orderBy(orderBy, direction);
   for (const [field, value] of Object.entries(filters)) {
-    query = query.where(field, '==', value);
+    if (value !== undefined) {
+      query = query.where(field, '==', value);
+    }
   }
   if (after) {
     const last = await collection.doc(after).get();

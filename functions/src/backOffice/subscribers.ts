@@ -1,6 +1,12 @@
-import { dayInMonth, monthOf } from '../../../domain/calendar';
-import { loadAccount } from '../accounts/account';
-import { enrolSubscriber } from '../accounts/newSubscriber';
+import {
+  addDays,
+  dayInMonth,
+  monthOf,
+  type Day,
+} from '../../../domain/calendar';
+import type { Subscription } from '../../../domain/records';
+import { loadAccount, requireNotTerminated } from '../accounts/account';
+import { enrolSubscriber, firstBilling } from '../accounts/newSubscriber';
 import { customerNoRef, phoneRef, requireFree } from '../accounts/numbers';
 import type { Handler } from '../core/handlers';
 import { stableId } from '../core/ids';
@@ -42,6 +48,29 @@ const linkRouter = async (
   }
 };
 
+/** The next bill's date once the start or the renewal day has been corrected. */
+const nextBillDateOf = async (
+  server: Server,
+  tx: Transaction,
+  { customerId, startDate, renewalDay, nextBillDate: planned }: Subscription,
+): Promise<Day | null> => {
+  if (planned === null) {
+    return null;
+  }
+  const [bill] = await tx.list(
+    server.db.bills.where('customerId', '==', customerId).limit(1),
+  );
+  if (bill) {
+    // Within the same month, so that every month keeps exactly one bill.
+    return dayInMonth(monthOf(planned), renewalDay);
+  }
+  // A first bill never moves into a period that the old system has billed.
+  const today = server.today();
+  const earliest = planned <= today ? planned : addDays(today, 1);
+  const billFrom = startDate >= today ? startDate : earliest;
+  return firstBilling({ startDate, renewalDay, billFrom }).nextBillDate;
+};
+
 export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
   call.transact(async tx => {
     const { db } = call;
@@ -59,18 +88,25 @@ export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
     }
     tx.update(db.customers.doc(customerId), { name, customerNo });
 
-    const ref = db.subscriptions.doc(customerId);
-    const { startDate, renewalDay } = change;
-    if (startDate) {
-      tx.update(ref, { startDate });
-    }
-    if (renewalDay) {
-      // Within the same month, so that every month keeps exactly one bill.
-      const { nextBillDate: due } = subscription;
-      const nextBillDate = due && dayInMonth(monthOf(due), renewalDay);
-      tx.update(ref, { renewalDay, nextBillDate });
+    const {
+      startDate = subscription.startDate,
+      renewalDay = subscription.renewalDay,
+    } = change;
+    if (
+      startDate !== subscription.startDate ||
+      renewalDay !== subscription.renewalDay
+    ) {
+      const dates = { startDate, renewalDay };
+      tx.update(db.subscriptions.doc(customerId), {
+        ...dates,
+        nextBillDate: await nextBillDateOf(call, tx, {
+          ...subscription,
+          ...dates,
+        }),
+      });
     }
     if (packageId && packageId !== subscription.packageId) {
+      requireNotTerminated({ customer, subscription });
       const plan = found(await tx.get(db.packages.doc(packageId)), 'packageId');
       await switchPackage(call, tx, customerId, plan);
     }

@@ -1,5 +1,5 @@
 import { instant } from '../../../domain/calendar';
-import type { NetworkTask } from '../../../domain/records';
+import type { AddOn, NetworkTask } from '../../../domain/records';
 import type { Handler } from '../core/handlers';
 import { found } from '../core/refusal';
 import type { Server } from '../core/server';
@@ -27,17 +27,38 @@ export const withdrawNetworkTasks = async (
   { db }: Server,
   tx: Transaction,
   customerId: string,
-  type: NetworkTask['type'],
+  which: (task: NetworkTask) => boolean,
 ): Promise<void> => {
   const open = await tx.list(
     db.networkTasks
       .where('customerId', '==', customerId)
-      .where('type', '==', type)
       .where('status', '==', 'open'),
   );
-  open.forEach(({ id }) =>
-    tx.update(db.networkTasks.doc(id), { status: 'withdrawn' }),
-  );
+  open
+    .filter(which)
+    .forEach(({ id }) =>
+      tx.update(db.networkTasks.doc(id), { status: 'withdrawn' }),
+    );
+};
+
+/** Quota stacks. Any other add-on is on or off, so only its last task stands. */
+export const switchAddOn = async (
+  server: Server,
+  tx: Transaction,
+  customerId: string,
+  type: 'start_addon' | 'end_addon',
+  addOn: AddOn,
+): Promise<void> => {
+  if (addOn.type !== 'quota') {
+    const opposite = type === 'start_addon' ? 'end_addon' : 'start_addon';
+    await withdrawNetworkTasks(
+      server,
+      tx,
+      customerId,
+      task => task.type === opposite && task.refId === addOn.id,
+    );
+  }
+  addNetworkTask(server, tx, customerId, type, addOn.id);
 };
 
 export const completeNetworkTask: Handler<'completeNetworkTask'> = (

@@ -4,6 +4,7 @@ import type { Subscription } from '../../../domain/records';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
+import { closeOpenOrders } from '../orders/openOrders';
 import { loadAccount, loadSubscription, type Account } from './account';
 import { addNetworkTask, withdrawNetworkTasks } from './networkTasks';
 
@@ -44,7 +45,13 @@ export const stopService = async (
     ...fields,
     reconnectingSince: null,
   });
-  await withdrawNetworkTasks(server, tx, customerId, 'reconnect');
+  const forGood = fields.status === 'terminated';
+  await withdrawNetworkTasks(server, tx, customerId, ({ type }) =>
+    forGood ? type !== 'end_addon' : type === 'reconnect',
+  );
+  if (forGood) {
+    await closeOpenOrders(server, tx, customerId);
+  }
 };
 
 export const restoreService = (

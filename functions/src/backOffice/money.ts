@@ -1,4 +1,5 @@
 import type { Payment } from '../../../domain/records';
+import { rupiah } from '../../../domain/records/fields';
 import { closeBill } from '../billing/billPayable';
 import type { Handler } from '../core/handlers';
 import { stableId } from '../core/ids';
@@ -36,18 +37,18 @@ export const recordOfficePayment: Handler<'recordOfficePayment'> = (
 ) =>
   call.transact(async tx => {
     const payable = await loadPayable(call, tx, { billId });
+    if (amountIDR !== payable.amountIDR) {
+      throw refusal('invalid-input', {
+        field: 'amountIDR',
+        message: `amountIDR: the bill is for ${payable.amountIDR}`,
+      });
+    }
     const paymentId = stableId(billId, requestId);
     if (await tx.get(call.db.payments.doc(paymentId))) {
       return { paymentId };
     }
     if (payable.closedBecause) {
       throw refusal(payable.closedBecause);
-    }
-    if (amountIDR !== payable.amountIDR) {
-      throw refusal('invalid-input', {
-        field: 'amountIDR',
-        message: `amountIDR: the bill is for ${payable.amountIDR}`,
-      });
     }
     const payment = newPayment(paymentId, payable, AT_THE_OFFICE, call.now());
     const received = {
@@ -58,6 +59,11 @@ export const recordOfficePayment: Handler<'recordOfficePayment'> = (
     await applyPayment(call, tx, { ...payment, received }, payable);
     return { paymentId };
   });
+
+/** For the receipt: what arrived, if it can be told in whole rupiah. */
+const amountPaid = ({ received, amountIDR }: Payment): number =>
+  (received?.currency === 'IDR' && rupiah.safeParse(received.amount).data) ||
+  amountIDR;
 
 /** Staff accept the money as paying in full, whatever its amount. */
 const applyReviewed = async (
@@ -91,7 +97,7 @@ const applyReviewed = async (
   await applyPayment(
     server,
     tx,
-    { ...payment, billId, orderId, purpose },
+    { ...payment, billId, orderId, purpose, amountIDR: amountPaid(payment) },
     payable,
   );
 };
@@ -106,14 +112,16 @@ export const settlePaymentReview: Handler<'settlePaymentReview'> = (
       await tx.get(db.paymentReviews.doc(paymentId)),
       'paymentId',
     );
-    if (review.status === resolution) {
+    const payment = await tx.get(db.payments.doc(paymentId));
+    const forAnotherBill =
+      resolution === 'applied' && billId && billId !== payment?.billId;
+    if (review.status === resolution && !forAnotherBill) {
       return;
     }
     if (review.status !== 'open') {
       throw refusal('conflict', { message: `It is already ${review.status}` });
     }
     tx.update(db.paymentReviews.doc(paymentId), { status: resolution });
-    const payment = await tx.get(db.payments.doc(paymentId));
     if (resolution === 'applied') {
       await applyReviewed(call, tx, payment, billId);
     } else if (payment) {

@@ -1,17 +1,18 @@
 import { activeAddOns, addOnFields } from '../../../domain/addOns';
 import { instant } from '../../../domain/calendar';
-import { addNetworkTask } from '../accounts/networkTasks';
+import { switchAddOn } from '../accounts/networkTasks';
 import { changeDue, type SweepStep } from '../sweep/steps';
+import { closeOrder } from './openOrders';
 
 export const lapseOrders: SweepStep = sweep =>
   changeDue(
     sweep,
     { among: sweep.db.orders, field: 'checkOn', upTo: sweep.today() },
-    (tx, { id, checkOn }) => {
-      if (checkOn === null) {
+    (tx, order) => {
+      if (order.checkOn === null) {
         return [];
       }
-      tx.update(sweep.db.orders.doc(id), { status: 'failed', checkOn: null });
+      closeOrder(sweep, tx, order);
       return ['ordersLapsed'];
     },
   );
@@ -24,14 +25,13 @@ export const endAddOns: SweepStep = sweep =>
       field: 'nextAddOnEndsAt',
       upTo: instant(sweep.now()),
     },
-    (tx, { id, addOns }) => {
+    async (tx, { id, addOns }) => {
       const active = activeAddOns(addOns, sweep.now());
       tx.update(sweep.db.subscriptions.doc(id), addOnFields(active));
-      return addOns
-        .filter(owned => !active.includes(owned))
-        .map(({ addOn }) => {
-          addNetworkTask(sweep, tx, id, 'end_addon', addOn.id);
-          return 'addOnsEnded';
-        });
+      const ended = addOns.filter(owned => !active.includes(owned));
+      for (const { addOn } of ended) {
+        await switchAddOn(sweep, tx, id, 'end_addon', addOn);
+      }
+      return ended.map(() => 'addOnsEnded');
     },
   );

@@ -1,11 +1,13 @@
-import { addOnFields, isOffered, withPurchase } from '../../../domain/addOns';
+import { addOnFields, withPurchase } from '../../../domain/addOns';
 import { addDays, startOfDay, type Day } from '../../../domain/calendar';
+import { periodAround } from '../../../domain/periods';
 import type { Order, Subscription } from '../../../domain/records';
 import { loadSubscription } from '../accounts/account';
-import { addNetworkTask } from '../accounts/networkTasks';
+import { switchAddOn } from '../accounts/networkTasks';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import type { Payable } from '../payments/payable';
+import { fitsPackage } from './openOrders';
 import { switchPackage } from './switchPackage';
 
 const CLOSED_BECAUSE = {
@@ -23,9 +25,9 @@ const stillFits = (
 ): boolean =>
   order.status === 'awaiting_payment' &&
   subscription.status !== 'terminated' &&
-  (order.type === 'upgrade'
-    ? order.fromPackageId === subscription.packageId && today <= order.periodEnd
-    : isOffered(order.item, subscription.package));
+  fitsPackage(order, subscription.package) &&
+  (order.type !== 'upgrade' ||
+    order.periodEnd === periodAround(today, subscription.renewalDay).end);
 
 const fulfil = async (
   server: Server,
@@ -33,14 +35,14 @@ const fulfil = async (
   order: Order,
 ): Promise<void> => {
   if (order.type === 'upgrade') {
-    return switchPackage(server, tx, order.customerId, order.item);
+    return switchPackage(server, tx, order.customerId, order.item, order.id);
   }
   const { id, addOns } = await loadSubscription(server, tx, order.customerId);
   const owned = withPurchase(addOns, order.item, order.id, server.now());
   tx.update(server.db.subscriptions.doc(id), addOnFields(owned));
   // An extension changes nothing on the network.
   if (owned.length > addOns.length) {
-    addNetworkTask(server, tx, id, 'start_addon', order.refId);
+    await switchAddOn(server, tx, id, 'start_addon', order.item);
   }
 };
 

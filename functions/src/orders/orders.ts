@@ -11,9 +11,11 @@ import { stableId } from '../core/ids';
 import { spend, type Rate } from '../core/rateLimit';
 import { found, owned, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
-import { read, type Transaction } from '../core/transaction';
-import { cancelPayment } from '../payments/cancel';
+import { list, read, type Transaction } from '../core/transaction';
+import { reconcileLive } from '../payments/reconcile';
+import { transactFor } from '../payments/transactFor';
 import { readPackages } from './catalogue';
+import { closeOpenOrders, closeOrder, openOrdersOf } from './openOrders';
 
 const ordersCreated: Rate = {
   name: 'ordersCreated',
@@ -42,28 +44,7 @@ export const quoteUpgrades: Handler<'quoteUpgrades'> = async call => {
   };
 };
 
-const closeOrder = (server: Server, tx: Transaction, order: Order): void => {
-  cancelPayment(server, tx, order.paymentId);
-  tx.update(server.db.orders.doc(order.id), {
-    status: 'failed',
-    paymentId: null,
-    checkOn: null,
-  });
-};
-
-const closeOpenUpgrades = async (
-  server: Server,
-  tx: Transaction,
-  customerId: string,
-): Promise<void> => {
-  const open = await tx.list(
-    server.db.orders
-      .where('customerId', '==', customerId)
-      .where('type', '==', 'upgrade')
-      .where('status', '==', 'awaiting_payment'),
-  );
-  open.forEach(order => closeOrder(server, tx, order));
-};
+const isUpgrade = ({ type }: Order): boolean => type === 'upgrade';
 
 const priceUpgrade = (
   current: Package,
@@ -107,7 +88,11 @@ export const createOrder: Handler<'createOrder'> = async (
     readPackages(call),
     spend(call, ordersCreated, customerId),
   ]);
-  await call.transact(async tx => {
+  if (type === 'upgrade') {
+    const open = (await list(openOrdersOf(call, customerId))).find(isUpgrade);
+    await reconcileLive(call, open?.paymentId ?? null);
+  }
+  await transactFor(call, customerId, async tx => {
     const subscription = await loadSubscription(call, tx, customerId);
     if (await tx.get(ref)) {
       return;
@@ -129,7 +114,7 @@ export const createOrder: Handler<'createOrder'> = async (
             today,
           );
     if (type === 'upgrade') {
-      await closeOpenUpgrades(call, tx, customerId);
+      await closeOpenOrders(call, tx, customerId, isUpgrade);
     }
     tx.create(ref, {
       ...priced,
@@ -147,13 +132,20 @@ export const createOrder: Handler<'createOrder'> = async (
   return { orderId: ref.id };
 };
 
-export const cancelOrder: Handler<'cancelOrder'> = (call, { orderId }) =>
-  call.transact(async tx => {
-    const stored = await tx.get(call.db.orders.doc(orderId));
-    const order = owned(stored, call.customer.id, 'orderId');
+export const cancelOrder: Handler<'cancelOrder'> = async (
+  call,
+  { orderId },
+) => {
+  const customerId = call.customer.id;
+  const ref = call.db.orders.doc(orderId);
+  const { paymentId } = owned(await read(ref), customerId, 'orderId');
+  await reconcileLive(call, paymentId);
+  await transactFor(call, customerId, async tx => {
+    const order = found(await tx.get(ref), 'orderId');
     if (order.status === 'awaiting_payment') {
       closeOrder(call, tx, order);
     } else if (order.status !== 'failed') {
       throw refusal('already-paid');
     }
   });
+};

@@ -3,16 +3,28 @@ import { askAdapter } from '../core/askAdapter';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 
-export const cancelAtGateway = (
+export const askToCancel = (
   server: Server,
   paymentId: string,
 ): Promise<unknown> =>
   askAdapter(server, 'payments', gateway => gateway.cancelPayment(paymentId));
 
 /**
- * Closes a live payment, if there is one. It stays on the sweep's list until
- * the gateway confirms, since it may have been paid a moment before.
+ * The payment stays on the sweep's list until the gateway confirms, since it
+ * may have been paid a moment before.
  */
+export const closeAtGateway = (
+  server: Server,
+  tx: Transaction,
+  paymentId: string,
+): void => {
+  tx.update(server.db.payments.doc(paymentId), {
+    checkAt: instant(server.now()),
+  });
+  tx.afterCommit(() => askToCancel(server, paymentId));
+};
+
+/** Ends a live payment early, if there is one. */
 export const cancelPayment = (
   server: Server,
   tx: Transaction,
@@ -22,8 +34,7 @@ export const cancelPayment = (
     tx.update(server.db.payments.doc(livePaymentId), {
       status: 'expired',
       cancelled: true,
-      checkAt: instant(server.now()),
     });
-    tx.afterCommit(() => cancelAtGateway(server, livePaymentId));
+    closeAtGateway(server, tx, livePaymentId);
   }
 };

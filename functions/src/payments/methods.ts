@@ -6,6 +6,7 @@ import { owned, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { read, type Transaction } from '../core/transaction';
 import { loadPayable, type Payable } from './payable';
+import { transactFor } from './transactFor';
 
 export const readMethods = async (server: Server): Promise<PaymentMethod[]> => {
   const answer = await askAdapter(server, 'payments', gateway =>
@@ -44,8 +45,21 @@ export const loadOpenPayable = async (
   if (payable.orderId && call.customer.status === 'suspended') {
     throw refusal('suspended');
   }
+  if (!payable.livePaymentId && !payable.takesNewPayment) {
+    throw refusal('price-expired');
+  }
+  // Money that could only go under review is not asked for.
+  if (await payable.obstacle()) {
+    throw refusal('order-closed');
+  }
   return payable;
 };
+
+export const readOpenPayable = (
+  call: SubscriberCall,
+  target: BillOrOrder,
+): Promise<Payable> =>
+  transactFor(call, call.customer.id, tx => loadOpenPayable(call, tx, target));
 
 export const listPaymentMethods: Handler<'listPaymentMethods'> = async (
   call,
@@ -53,7 +67,7 @@ export const listPaymentMethods: Handler<'listPaymentMethods'> = async (
 ) => {
   const [methods, { amountIDR, purpose }, subscription] = await Promise.all([
     readMethods(call),
-    call.transact(tx => loadOpenPayable(call, tx, target)),
+    readOpenPayable(call, target),
     read(call.db.subscriptions.doc(call.customer.id)),
   ]);
   return {

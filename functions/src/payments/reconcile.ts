@@ -4,12 +4,13 @@ import type { Payment } from '../../../domain/records';
 import { askAdapter } from '../core/askAdapter';
 import type { Handler } from '../core/handlers';
 import { spend, type Rate } from '../core/rateLimit';
-import { found, owned, refusal } from '../core/refusal';
+import { owned, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { read } from '../core/transaction';
 import { visitDue, type SweepStep } from '../sweep/steps';
-import { cancelAtGateway } from './cancel';
+import { askToCancel } from './cancel';
 import { closeUnpaid, settle } from './settle';
+import { changePayment, failedToOpen, readPayment } from './storedPayment';
 
 /** A payment that the gateway has not opened by then was cut off mid-start. */
 const TIME_TO_OPEN = 2 * MINUTE;
@@ -23,62 +24,51 @@ const paymentChecks: Rate = {
 const deadlineOf = ({ expiresAt, createdAt }: Payment): number =>
   expiresAt ? Date.parse(expiresAt) : Date.parse(createdAt) + TIME_TO_OPEN;
 
-export const readPayment = async (
-  { db }: Server,
-  id: string,
-): Promise<Payment> => found(await read(db.payments.doc(id)), 'paymentId');
-
-const expireIfLate = (server: Server, id: string): Promise<void> =>
-  server.transact(async tx => {
-    const payment = found(
-      await tx.get(server.db.payments.doc(id)),
-      'paymentId',
-    );
-    if (deadlineOf(payment) <= server.now()) {
-      await closeUnpaid(
-        server,
-        tx,
-        payment,
-        payment.expiresAt ? 'expired' : 'failed',
-      );
-    }
-  });
+const isLate = ({ now }: Server, payment: Payment): boolean =>
+  deadlineOf(payment) <= now();
 
 /**
  * Asks the gateway about a payment whose last word we lack, which heals a lost
  * webhook. False when the gateway gave no answer.
  */
-export const reconcile = async (
-  server: Server,
-  payment: Payment,
-): Promise<boolean> => {
-  if (payment.checkAt === null) {
+const reconcile = async (server: Server, known: Payment): Promise<boolean> => {
+  const { id, status, checkAt } = known;
+  if (checkAt === null) {
     return true;
   }
-  const closedByUs = payment.status !== 'pending';
-  if (closedByUs) {
-    await cancelAtGateway(server, payment.id);
+  if (status !== 'pending' && !failedToOpen(known)) {
+    await askToCancel(server, id);
   }
   const { answered, value: event } = await askAdapter(
     server,
     'payments',
-    gateway => gateway.readPayment(payment.id),
+    gateway => gateway.readPayment(id),
   );
   if (event && event.outcome !== 'pending') {
     await settle(server, event);
-  } else if (closedByUs && event === null) {
-    await settle(server, {
-      paymentId: payment.id,
-      outcome: 'failed',
-      amount: 0,
-      currency: 'IDR',
-      transactionRef: '',
+  } else if (isLate(server, known)) {
+    await changePayment(server, known, async (tx, payment) => {
+      if (!isLate(server, payment)) {
+        return;
+      }
+      // Also when the gateway is down, or the bill's reminders would stay held.
+      await closeUnpaid(server, tx, payment, 'expired');
+      if (answered && !event) {
+        tx.update(server.db.payments.doc(id), { checkAt: null });
+      }
     });
-  } else if (!closedByUs && deadlineOf(payment) <= server.now()) {
-    // Also when the gateway is down, or the bill's reminders would stay held.
-    await expireIfLate(server, payment.id);
   }
   return answered;
+};
+
+/** Comes before cancelling a live payment, which may be paid without our knowing. */
+export const reconcileLive = async (
+  server: Server,
+  livePaymentId: string | null,
+): Promise<void> => {
+  if (livePaymentId) {
+    await reconcile(server, await readPayment(server, livePaymentId));
+  }
 };
 
 export const getPaymentStatus: Handler<'getPaymentStatus'> = async (
@@ -101,14 +91,14 @@ export const getPaymentStatus: Handler<'getPaymentStatus'> = async (
 };
 
 /** The older a payment, the less often it is asked about, but never past its end. */
-const scheduleNextCheck = ({ db, now, transact }: Server, id: string) =>
-  transact(async tx => {
-    const payment = await tx.get(db.payments.doc(id));
-    if (payment?.checkAt) {
-      const wait = Math.min((now() - Date.parse(payment.createdAt)) / 4, HOUR);
+const scheduleNextCheck = (server: Server, known: Payment): Promise<void> =>
+  changePayment(server, known, async (tx, payment) => {
+    if (payment.checkAt) {
+      const now = server.now();
+      const wait = Math.min((now - Date.parse(payment.createdAt)) / 4, HOUR);
       const end = payment.status === 'pending' ? deadlineOf(payment) : Infinity;
-      tx.update(db.payments.doc(id), {
-        checkAt: instant(Math.min(now() + wait, end)),
+      tx.update(server.db.payments.doc(payment.id), {
+        checkAt: instant(Math.min(now + wait, end)),
       });
     }
   });
@@ -118,8 +108,9 @@ export const reconcilePayments: SweepStep = sweep =>
     sweep,
     { among: sweep.db.payments, field: 'checkAt', upTo: instant(sweep.now()) },
     async id => {
-      const answered = await reconcile(sweep, await readPayment(sweep, id));
-      await scheduleNextCheck(sweep, id);
+      const payment = await readPayment(sweep, id);
+      const answered = await reconcile(sweep, payment);
+      await scheduleNextCheck(sweep, payment);
       return answered ? 'paymentsChecked' : 'paymentsUnanswered';
     },
   );

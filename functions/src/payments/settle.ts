@@ -5,11 +5,12 @@ import type { Payment, PaymentReview, Receipt } from '../../../domain/records';
 import { id as idSchema } from '../../../domain/records/fields';
 import { stableId } from '../core/ids';
 import type { Server } from '../core/server';
-import type { Transaction } from '../core/transaction';
+import { read, type Transaction } from '../core/transaction';
 import type { GatewayEvent } from '../ports';
 import { cancelPayment } from './cancel';
 import { newPayment } from './newPayment';
 import { loadPayable, type Payable } from './payable';
+import { changePayment } from './storedPayment';
 
 /** The one way that money pays for something: gateway, office or review. */
 export const applyPayment = async (
@@ -61,15 +62,14 @@ const receiveMoney = async (
   const exact =
     received.currency === 'IDR' && received.amount === payable.amountIDR;
   const cause = (await payable.obstacle()) ?? (exact ? null : 'wrong_amount');
+  const withMoney = { ...payment, received, cancelled: false, checkAt: null };
   if (!cause) {
-    return applyPayment(server, tx, { ...payment, received }, payable);
+    return applyPayment(server, tx, withMoney, payable);
   }
   tx.set(server.db.payments.doc(payment.id), {
-    ...payment,
+    ...withMoney,
     status: 'under_review',
-    received,
     reviewCause: cause,
-    checkAt: null,
   });
   openReview(server, tx, {
     id: payment.id,
@@ -81,43 +81,48 @@ const receiveMoney = async (
   releaseIfLive(payable, payment);
 };
 
-const settlePaid = async (
+/** A further transfer to the same number gets a payment record of its own. */
+const receiveTransfer = async (
   server: Server,
   tx: Transaction,
-  paymentId: string,
-  payment: Payment | undefined,
+  payment: Payment,
   received: Receipt,
 ): Promise<void> => {
-  const { db } = server;
-  if (payment && !payment.received) {
+  if (!payment.received) {
     return receiveMoney(server, tx, payment, received);
   }
-  // Money that no waiting record can hold gets a record of its own, once.
-  const id = stableId(paymentId, received.transactionRef);
-  if (!payment) {
-    if (!(await tx.get(db.paymentReviews.doc(id)))) {
-      openReview(server, tx, {
-        id,
-        customerId: null,
-        cause: 'unknown_payment',
-        expectedIDR: null,
-        received,
-      });
-    }
-    return;
-  }
+  const id = stableId(payment.id, received.transactionRef);
   const repeated =
-    payment.received?.transactionRef === received.transactionRef ||
-    (await tx.get(db.payments.doc(id)));
+    payment.received.transactionRef === received.transactionRef ||
+    (await tx.get(server.db.payments.doc(id)));
   if (!repeated) {
-    const second = newPayment(id, payment, payment, server.now());
-    await receiveMoney(
-      server,
-      tx,
-      { ...second, providerRef: payment.providerRef },
-      received,
-    );
+    const further = newPayment(id, payment, payment, server.now());
+    const { providerRef } = payment;
+    await receiveMoney(server, tx, { ...further, providerRef }, received);
   }
+};
+
+const receiveStray = (
+  server: Server,
+  paymentId: string,
+  received: Receipt,
+): Promise<void> => {
+  const id = stableId(paymentId, received.transactionRef);
+  const review = server.db.paymentReviews.doc(id);
+  return server.transact(
+    async tx => {
+      if (!(await tx.get(review))) {
+        openReview(server, tx, {
+          id,
+          customerId: null,
+          cause: 'unknown_payment',
+          expectedIDR: null,
+          received,
+        });
+      }
+    },
+    { queueOn: review },
+  );
 };
 
 /** Ends a pending payment without money. Any other keeps its status. */
@@ -133,33 +138,37 @@ export const closeUnpaid = async (
   }
 };
 
-const receiptOf = (event: GatewayEvent): Receipt => {
-  const amount = parseGatewayAmount(event.amount);
-  if (amount === null) {
-    throw new Error(`Payment ${event.paymentId} has an unreadable amount`);
-  }
-  const currency = event.currency.toUpperCase();
-  return { amount, currency, transactionRef: event.transactionRef };
-};
+const receiptOf = (event: GatewayEvent): Receipt => ({
+  // Nothing costs 0, so an unreadable amount reaches staff as a wrong one.
+  amount: parseGatewayAmount(event.amount) ?? 0,
+  currency: event.currency.toUpperCase(),
+  transactionRef: event.transactionRef,
+});
 
 /** Takes the gateway's word, in any order and any number of times. */
 export const settle = async (
   server: Server,
   event: GatewayEvent,
 ): Promise<void> => {
+  const { payments } = server.db;
   const { paymentId, outcome } = event;
   if (outcome === 'pending') {
     return;
   }
-  await server.transact(async tx => {
-    const payment = idSchema.safeParse(paymentId).success
-      ? await tx.get(server.db.payments.doc(paymentId))
-      : undefined;
-    if (outcome === 'paid') {
-      await settlePaid(server, tx, paymentId, payment, receiptOf(event));
-    } else if (payment?.checkAt) {
+  const known = idSchema.safeParse(paymentId).success
+    ? await read(payments.doc(paymentId))
+    : undefined;
+  if (outcome === 'paid') {
+    const received = receiptOf(event);
+    await (known
+      ? changePayment(server, known, (tx, payment) =>
+          receiveTransfer(server, tx, payment, received),
+        )
+      : receiveStray(server, paymentId, received));
+  } else if (known) {
+    await changePayment(server, known, async (tx, payment) => {
       await closeUnpaid(server, tx, payment, outcome);
-      tx.update(server.db.payments.doc(paymentId), { checkAt: null });
-    }
-  });
+      tx.update(payments.doc(paymentId), { checkAt: null });
+    });
+  }
 };

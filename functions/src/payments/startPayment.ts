@@ -6,13 +6,20 @@ import { askAdapter } from '../core/askAdapter';
 import type { Handler, SubscriberCall } from '../core/handlers';
 import { stableId } from '../core/ids';
 import { spend, type Rate } from '../core/rateLimit';
-import { found, refusal } from '../core/refusal';
+import { refusal } from '../core/refusal';
 import { read, type Transaction } from '../core/transaction';
-import { cancelPayment } from './cancel';
-import { loadOpenPayable, methodRefusal, readMethods } from './methods';
+import { cancelPayment, closeAtGateway } from './cancel';
+import {
+  loadOpenPayable,
+  methodRefusal,
+  readMethods,
+  readOpenPayable,
+} from './methods';
 import { newPayment } from './newPayment';
-import { readPayment, reconcile } from './reconcile';
+import { reconcileLive } from './reconcile';
 import { closeUnpaid } from './settle';
+import { changePayment, failedToOpen } from './storedPayment';
+import { transactFor } from './transactFor';
 
 const paymentStarts: Rate = {
   name: 'paymentStarts',
@@ -42,8 +49,7 @@ const reserve = async (
   if (live?.status === 'pending' && live.method === method.id) {
     return { payment: live, notAfter };
   }
-  // Only a try that never reached the subscriber may be started over.
-  if (own && (own.status !== 'failed' || own.providerRef)) {
+  if (own && !failedToOpen(own)) {
     return { payment: own, notAfter };
   }
   if (!payable.takesNewPayment) {
@@ -60,9 +66,6 @@ const reserve = async (
   const payment = newPayment(id, payable, paidBy, call.now());
   cancelPayment(call, tx, livePaymentId);
   tx.set(db.payments.doc(id), payment);
-  tx.update(db.subscriptions.doc(payable.customerId), {
-    lastMethodId: method.id,
-  });
   payable.awaitPayment(id);
   return { payment, notAfter };
 };
@@ -70,50 +73,38 @@ const reserve = async (
 /** False when it could not be opened; the bill is then payable again. */
 const openAtGateway = async (
   call: SubscriberCall,
-  { payment: { id, method, amountIDR }, notAfter }: Reserved,
+  { payment: reserved, notAfter }: Reserved,
 ): Promise<boolean> => {
+  const { db, customer } = call;
+  const { id, method, amountIDR } = reserved;
   const { value: opened } = await askAdapter(call, 'payments', gateway =>
     gateway.openPayment({
       paymentId: id,
       methodId: method,
       amountIDR,
-      customerName: call.customer.name,
+      customerName: customer.name,
       notAfter,
     }),
   );
-  const ref = call.db.payments.doc(id);
-  return call.transact(async tx => {
-    const payment = found(await tx.get(ref), 'paymentId');
+  return changePayment(call, reserved, async (tx, payment) => {
     if (opened) {
-      tx.update(ref, {
+      tx.update(db.payments.doc(id), {
         providerRef: opened.providerRef,
         vaNumber: opened.vaNumber ?? null,
         pageUrl: opened.pageUrl ?? null,
         expiresAt: instant(Math.min(opened.expiresAt, notAfter ?? Infinity)),
-        // If it was cancelled meanwhile, the sweep must close it at the gateway.
-        checkAt: payment.received ? null : payment.createdAt,
       });
+      tx.update(db.subscriptions.doc(customer.id), { lastMethodId: method });
+      // It ended here while the gateway had nothing to cancel yet.
+      if (payment.status !== 'pending' && !payment.received) {
+        closeAtGateway(call, tx, id);
+      }
     } else if (!payment.providerRef && !payment.received) {
       await closeUnpaid(call, tx, payment, 'failed');
-      // Nobody has its number, so there is nothing more to hear of it.
-      tx.update(ref, { checkAt: null });
       return false;
     }
     return true;
   });
-};
-
-/** A payment whose webhook was lost must be found before another one starts. */
-const checkLivePayment = async (
-  call: SubscriberCall,
-  target: BillOrOrder,
-): Promise<void> => {
-  const { livePaymentId } = await call.transact(tx =>
-    loadOpenPayable(call, tx, target),
-  );
-  if (livePaymentId) {
-    await reconcile(call, await readPayment(call, livePaymentId));
-  }
 };
 
 export const startPayment: Handler<'startPayment'> = async (
@@ -121,10 +112,12 @@ export const startPayment: Handler<'startPayment'> = async (
   { methodId, requestId, ...target },
 ) => {
   const customerId = call.customer.id;
+  // With the method: the gateway answers one id with the same instructions forever.
   const id = stableId(
     customerId,
     requestId,
     target.billId ?? target.orderId ?? '',
+    methodId,
   );
   const [methods, earlier] = await Promise.all([
     readMethods(call),
@@ -138,8 +131,9 @@ export const startPayment: Handler<'startPayment'> = async (
   if (!method) {
     throw refusal('method-unavailable', { field: 'methodId' });
   }
-  await checkLivePayment(call, target);
-  const reserved = await call.transact(tx =>
+  const { livePaymentId } = await readOpenPayable(call, target);
+  await reconcileLive(call, livePaymentId);
+  const reserved = await transactFor(call, customerId, tx =>
     reserve(call, tx, id, target, method),
   );
   const { payment } = reserved;

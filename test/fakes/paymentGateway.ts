@@ -45,6 +45,7 @@ interface FakePayment {
   opened: OpenedPayment;
   outcome: GatewayEvent['outcome'];
   amountIDR: number;
+  cancelled?: boolean;
 }
 
 const signatureOf = (body: Buffer): string =>
@@ -82,7 +83,14 @@ export const fakePaymentGateway = (
   const payments = firestore.collection(
     'fakes/gateway/opened',
   ) as CollectionReference<FakePayment>;
-  const find = (paymentId: string) => read(payments.doc(paymentId));
+
+  const find = async (paymentId: string): Promise<FakePayment | undefined> => {
+    const payment = await read(payments.doc(paymentId));
+    const closed =
+      payment?.outcome === 'pending' &&
+      (payment.cancelled || payment.opened.expiresAt <= (await clock.now()));
+    return closed ? { ...payment, outcome: 'expired' } : payment;
+  };
 
   const instructionsFor = (
     request: PaymentRequest,
@@ -114,24 +122,18 @@ export const fakePaymentGateway = (
           async error => (await read(ref))?.opened ?? Promise.reject(error),
         );
     },
+    // A flag of its own, so that it cannot overwrite a payment made just then.
     cancelPayment: async paymentId => {
-      if ((await find(paymentId))?.outcome === 'pending') {
-        await payments.doc(paymentId).update({ outcome: 'expired' });
+      const ref = payments.doc(paymentId);
+      if (await read(ref)) {
+        await ref.update({ cancelled: true });
       }
     },
     readPayment: async paymentId => {
       const payment = await find(paymentId);
-      if (!payment) {
-        return null;
-      }
-      const lapsed =
-        payment.outcome === 'pending' &&
-        payment.opened.expiresAt <= (await clock.now());
-      return gatewayEvent(
-        paymentId,
-        lapsed ? 'expired' : payment.outcome,
-        payment.amountIDR,
-      );
+      return payment
+        ? gatewayEvent(paymentId, payment.outcome, payment.amountIDR)
+        : null;
     },
     readCallback: async ({ rawBody, headers }) =>
       headers['x-signature'] === signatureOf(rawBody)
@@ -150,7 +152,7 @@ export const fakePaymentGateway = (
     ) => {
       const payment = await find(paymentId);
       const amountIDR = paidIDR ?? payment?.request.amountIDR ?? 0;
-      if (payment && payment.outcome !== 'paid') {
+      if (payment && payment.outcome !== 'paid' && outcome !== 'pending') {
         await payments.doc(paymentId).update({ outcome, amountIDR });
       }
       return signedCallback(gatewayEvent(paymentId, outcome, amountIDR));

@@ -52,27 +52,41 @@ export const quotaLevel = (
   return percent >= 80 ? 80 : 0;
 };
 
+const totalMB = (days: UsageDay[]): number => toMB(sumUsage(days).totalGB);
+
 export type Forecast = { lasts: true } | { lasts: false; runsOutOn: Day };
 
-/** Whether the quota lasts the month at the pace so far. Null in the first week. */
+/**
+ * Whether the quota lasts the month at the pace so far. Null with less than a
+ * week of data, and for a month that is over.
+ */
 export const forecastQuota = (
   days: UsageDay[],
   quotaGB: number,
   today: Day,
 ): Forecast | null => {
-  const lastReported = days.at(-1)?.date;
-  if (!lastReported || days.length < DAYS_FOR_FORECAST) {
+  const last = days.at(-1);
+  if (
+    !last ||
+    days.length < DAYS_FOR_FORECAST ||
+    monthOf(last.date) !== monthOf(today)
+  ) {
     return null;
   }
-  // Today is still filling up and would drag the pace down.
+  const leftMB = toMB(quotaGB) - totalMB(days);
+  if (leftMB <= 0) {
+    return { lasts: false, runsOutOn: today };
+  }
+  // Today is still filling up: it sets no pace, and its rest is yet to come.
   const wholeDays = days.filter(day => day.date !== today);
-  const perDay = sumUsage(wholeDays).totalGB / wholeDays.length;
-  const leftGB = quotaGB - sumUsage(days).totalGB;
-  const daysToGo = daysInMonth(monthOf(today)) - dayNumber(lastReported);
-  if (perDay * daysToGo <= leftGB) {
+  const perDay = totalMB(wholeDays) / wholeDays.length;
+  const restOfToday =
+    last.date === today ? Math.max(0, perDay - totalMB([last])) : 0;
+  const daysToGo = daysInMonth(monthOf(today)) - dayNumber(last.date);
+  if (restOfToday + perDay * daysToGo <= leftMB) {
     return { lasts: true };
   }
-  const daysCovered = leftGB > 0 ? Math.ceil(leftGB / perDay) : 0;
-  const runsOutOn = addDays(lastReported, daysCovered);
+  const daysCovered = Math.ceil((leftMB - restOfToday) / perDay);
+  const runsOutOn = addDays(last.date, daysCovered);
   return { lasts: false, runsOutOn: runsOutOn > today ? runsOutOn : today };
 };

@@ -1,4 +1,5 @@
 import { HOUR, instant } from '../../../domain/calendar';
+import { nextSendingTime } from '../../../domain/notices/sendingHours';
 import type { Router } from '../../../domain/records';
 import type { Handler } from '../core/handlers';
 import { refusal } from '../core/refusal';
@@ -12,8 +13,8 @@ import { OFFLINE } from './routers';
 const QUIET_TIME = HOUR;
 
 /**
- * Tells of a change at most once an hour. One that comes sooner is looked at
- * again when the hour is up, so the state that lasts is always told.
+ * Tells of a change in sending hours, at most once an hour. Any other change is
+ * looked at again when its time comes, so only the state that lasts is told.
  */
 const announce = (
   server: Server,
@@ -28,8 +29,9 @@ const announce = (
     return null;
   }
   const quietUntil = announcedAt ? Date.parse(announcedAt) + QUIET_TIME : now;
-  if (quietUntil > now) {
-    tx.update(ref, { announceAt: instant(quietUntil) });
+  const sendAt = nextSendingTime(Math.max(now, quietUntil));
+  if (sendAt > now) {
+    tx.update(ref, { announcedOnline, announceAt: instant(sendAt) });
     return null;
   }
   tx.update(ref, {
@@ -58,7 +60,10 @@ export const reportRouter: Handler<'reportRouter'> = (
       checkedAt: now,
       checkFailed: false,
     });
-    const noticeId = announce(call, tx, router, online);
+    // A check from the app may have shown the opposite state with no notice.
+    const sawOpposite = router.online === !online && !router.announceAt;
+    const announcedOnline = sawOpposite ? !online : router.announcedOnline;
+    const noticeId = announce(call, tx, { ...router, announcedOnline }, online);
     if (noticeId) {
       tx.afterCommit(() => deliverAtOnce(call, noticeId));
     }

@@ -1,5 +1,6 @@
 import { HOUR, instant, SECOND } from '../../../domain/calendar';
 import { limits } from '../../../domain/limits';
+import type { WifiJob } from '../../../domain/records';
 import { isRunning, jobAsOf } from '../../../domain/wifiJobs';
 import { askAdapter, requireAdapter } from '../core/askAdapter';
 import type { Handler, SubscriberCall } from '../core/handlers';
@@ -9,7 +10,7 @@ import { refusal } from '../core/refusal';
 import { read, type Transaction } from '../core/transaction';
 import type { RouterCommand } from '../ports';
 import { changeDue, type SweepStep } from '../sweep/steps';
-import { fieldsOfReading } from './routers';
+import { checkRouter } from './refreshRouter';
 
 const routerJobs: Rate = {
   name: 'routerJobs',
@@ -34,24 +35,14 @@ const requireIdleRouter = async (
   return router;
 };
 
-/** Asks the gateway, since the stored status may be old in either direction. */
-const requireOnline = async (
-  call: SubscriberCall,
-  serial: string,
-): Promise<void> => {
-  const { value: reading } = await askAdapter(call, 'routers', gateway =>
-    gateway.readRouter(serial),
-  );
-  if (!reading) {
-    throw refusal('unavailable');
-  }
-  if (!reading.online) {
-    await call.db.routers
-      .doc(call.customer.id)
-      .update(fieldsOfReading(reading, call.now()));
-    throw refusal('router-offline');
-  }
-};
+/** Only a retry brings the password again, for a job that the gateway may have missed. */
+const needsHandOver = (
+  job: WifiJob,
+  command: RouterCommand,
+  now: number,
+): boolean =>
+  jobAsOf(job, now).status === 'queued' &&
+  (command.type === 'restart' || command.ssid === job.ssid);
 
 const handOver = async (
   call: SubscriberCall,
@@ -90,17 +81,25 @@ const runJob = async (
   const customerId = call.customer.id;
   const jobId = stableId(customerId, requestId, command.type);
   const ref = call.db.wifiJobs.doc(jobId);
-  if (await read(ref)) {
+  const earlier = await read(ref);
+  if (earlier && !needsHandOver(earlier, command, call.now())) {
     return { jobId };
   }
-  const { serial } = await requireIdleRouter(call, read, jobId);
+  const known = await requireIdleRouter(call, read, jobId);
   await spend(call, routerJobs, customerId);
-  await requireOnline(call, serial);
+  if (earlier) {
+    await handOver(call, known.serial, jobId, command);
+    return { jobId };
+  }
+  // The stored status may be old in either direction.
+  if (!(await checkRouter(call, known)).online) {
+    throw refusal('router-offline');
+  }
 
-  const created = await call.transact(async tx => {
+  const taken = await call.transact(async tx => {
     const router = await requireIdleRouter(call, tx.get, jobId);
     if (await tx.get(ref)) {
-      return false;
+      return null;
     }
     const now = call.now();
     tx.update(call.db.routers.doc(customerId), { jobId });
@@ -115,10 +114,10 @@ const runJob = async (
       createdAt: instant(now),
       deadline: instant(now + limits.wifiJobSeconds * SECOND),
     });
-    return true;
+    return router;
   });
-  if (created) {
-    await handOver(call, serial, jobId, command);
+  if (taken) {
+    await handOver(call, taken.serial, jobId, command);
   }
   return { jobId };
 };

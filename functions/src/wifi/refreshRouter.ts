@@ -1,6 +1,6 @@
 import { instant, MINUTE } from '../../../domain/calendar';
 import { limits } from '../../../domain/limits';
-import type { WifiJob } from '../../../domain/records';
+import type { Router, WifiJob } from '../../../domain/records';
 import { awaitsResult, jobAsOf } from '../../../domain/wifiJobs';
 import { askAdapter } from '../core/askAdapter';
 import type { Handler } from '../core/handlers';
@@ -8,7 +8,7 @@ import { spend, type Rate } from '../core/rateLimit';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { read, type Transaction } from '../core/transaction';
-import type { RouterGateway } from '../ports';
+import type { RouterGateway, RouterReading } from '../ports';
 import { fieldsOfReading } from './routers';
 
 const routerChecks: Rate = {
@@ -37,6 +37,7 @@ const settleJob = async (
   tx: Transaction,
   jobId: string,
   progress?: JobProgress,
+  reading?: RouterReading,
 ): Promise<void> => {
   const stored = await tx.get(db.wifiJobs.doc(jobId));
   if (!stored || !awaitsResult(stored)) {
@@ -44,36 +45,35 @@ const settleJob = async (
   }
   const job = jobAsOf(withProgress(stored, progress), now());
   tx.set(db.wifiJobs.doc(jobId), job);
-  if (!awaitsResult(job)) {
-    const renamed = job.status === 'done' && job.type === 'change';
-    tx.update(db.routers.doc(job.customerId), {
-      jobId: null,
-      ...(renamed && { ssid: job.ssid }),
-    });
+  const router = db.routers.doc(job.customerId);
+  if (job.status === 'done' && job.type === 'change') {
+    // A router often drops off for a moment while it takes its new name.
+    tx.update(router, { ssid: reading?.online ? reading.ssid : job.ssid });
+  }
+  const neverArrived = progress === 'unknown' && job.status === 'failed';
+  if (neverArrived || !awaitsResult(job)) {
+    tx.update(router, { jobId: null });
   }
 };
 
-export const refreshRouter: Handler<'refreshRouter'> = async call => {
-  const ref = call.db.routers.doc(call.customer.id);
-  const [known] = await Promise.all([
-    read(ref),
-    spend(call, routerChecks, call.customer.id),
-  ]);
-  if (!known) {
-    throw refusal('no-router');
-  }
-  const { serial, jobId } = known;
+/** Stores what the gateway says of a router and its job; refuses with no answer. */
+export const checkRouter = async (
+  server: Server,
+  known: Router,
+): Promise<RouterReading> => {
+  const { id, serial, jobId } = known;
+  const ref = server.db.routers.doc(id);
   // The job first: a reading taken after it is done has the new name.
   const progress = jobId
-    ? await askAdapter(call, 'routers', gateway =>
+    ? await askAdapter(server, 'routers', gateway =>
         gateway.readJob(serial, jobId),
       )
     : null;
-  const readAt = call.now();
-  const { value: reading } = await askAdapter(call, 'routers', gateway =>
+  const readAt = server.now();
+  const { value: reading } = await askAdapter(server, 'routers', gateway =>
     gateway.readRouter(serial),
   );
-  await call.transact(async tx => {
+  await server.transact(async tx => {
     const router = await tx.get(ref);
     if (router?.serial !== serial) {
       return;
@@ -88,10 +88,22 @@ export const refreshRouter: Handler<'refreshRouter'> = async call => {
       );
     }
     if (jobId && router.jobId === jobId) {
-      await settleJob(call, tx, jobId, progress?.value);
+      await settleJob(server, tx, jobId, progress?.value, reading);
     }
   });
   if (!reading) {
     throw refusal('unavailable');
   }
+  return reading;
+};
+
+export const refreshRouter: Handler<'refreshRouter'> = async call => {
+  const [router] = await Promise.all([
+    read(call.db.routers.doc(call.customer.id)),
+    spend(call, routerChecks, call.customer.id),
+  ]);
+  if (!router) {
+    throw refusal('no-router');
+  }
+  await checkRouter(call, router);
 };

@@ -1,9 +1,13 @@
+import pLimit from 'p-limit';
 import { limits } from '../../../domain/limits';
 import { refusal } from '../core/refusal';
 
 /** Leaves room within Firestore's 1 MiB for a document. */
 const STORED_BYTES = 950_000;
 const JPEG_QUALITIES = [80, 60, 40, 20];
+
+/** A small file can unpack to hundreds of megabytes, so pictures take turns. */
+const inTurn = pLimit(1);
 
 // Loaded on first use: most calls carry no photo and should start quickly.
 const loadSharp = async () => {
@@ -46,7 +50,9 @@ export const encodePhoto = async (bytes: Buffer): Promise<Buffer> => {
     })
     .flatten({ background: 'white' });
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await picture.jpeg({ quality }).toBuffer().catch(unreadable);
+    const jpeg = await inTurn(() => picture.jpeg({ quality }).toBuffer()).catch(
+      unreadable,
+    );
     if (jpeg.length <= STORED_BYTES) {
       return jpeg;
     }

@@ -5,7 +5,7 @@ import { stableId } from '../core/ids';
 import { spend, type Rate } from '../core/rateLimit';
 import type { Server } from '../core/server';
 import { read, type Transaction } from '../core/transaction';
-import { changeDue, type SweepStep } from '../sweep/steps';
+import { visitDue, type SweepStep } from '../sweep/steps';
 import { encodePhoto, tooLarge } from './encodePhoto';
 
 const photoUploads: Rate = {
@@ -59,16 +59,19 @@ export const attachPhoto = async (
   return true;
 };
 
+// One at a time: a deleted document's size counts towards a transaction's 10 MiB.
 export const discardPhotos: SweepStep = sweep =>
-  changeDue(
+  visitDue(
     sweep,
     { among: sweep.db.photos, field: 'discardAt', upTo: instant(sweep.now()) },
-    (tx, { id, discardAt }) => {
-      if (discardAt === null) {
-        return [];
-      }
-      tx.delete(sweep.db.photos.doc(id));
-      tx.delete(sweep.db.photoFiles.doc(id));
-      return ['photosDiscarded'];
-    },
+    id =>
+      sweep.transact(async tx => {
+        const ref = sweep.db.photos.doc(id);
+        if (!(await tx.get(ref))?.discardAt) {
+          return 'photosLeft';
+        }
+        tx.delete(ref);
+        tx.delete(sweep.db.photoFiles.doc(id));
+        return 'photosDiscarded';
+      }),
   );

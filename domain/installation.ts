@@ -24,7 +24,9 @@ export const isInServiceArea = (pin: Pin): boolean =>
       pin[axis] <= SERVICE_AREA[axis].max,
   );
 
-const DECIMAL_PAIR = /(-?\d{1,3}[.,]\d+)[\s,;]+(-?\d{1,3}[.,]\d+)/;
+/** A Google Maps place link has the pin here; its `@` pair is the view's centre. */
+const PLACE_PIN = /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/;
+const DECIMAL_PAIR = /(-?\d+[.,]\d+)(?:[\s,;+]|%2C|%20)+(-?\d+[.,]\d+)/i;
 
 /**
  * Reads decimal coordinates as map apps copy them: with decimal points or
@@ -32,7 +34,9 @@ const DECIMAL_PAIR = /(-?\d{1,3}[.,]\d+)[\s,;]+(-?\d{1,3}[.,]\d+)/;
  * overlap, so either order is understood.
  */
 export const parseCoordinates = (text: string): Pin | null => {
-  const found = DECIMAL_PAIR.exec(text.replace(/[\u2212\u2013]/g, '-'));
+  const found =
+    PLACE_PIN.exec(text) ??
+    DECIMAL_PAIR.exec(text.replace(/[\u2212\u2013]/g, '-'));
   const [first = NaN, second = NaN] =
     found?.slice(1).map(number => Number(number.replace(',', '.'))) ?? [];
   const readings = [

@@ -32,6 +32,37 @@ const enrol = async (
   return id;
 };
 
+type Change = Parameters<Handler<'setInstallationStatus'>>[1];
+
+/** A visit is off once its request is rejected or goes back to the survey. */
+const detailsAfter = (
+  { visitDate }: Installation,
+  change: Change,
+): Pick<Installation, 'visitDate' | 'rejectionReason'> => ({
+  visitDate: change.status === 'installed' ? visitDate : null,
+  ...(change.status === 'scheduled' && { visitDate: change.visitDate }),
+  rejectionReason: change.status === 'rejected' ? change.reason : null,
+});
+
+/** The same status with another date, reason or router is not a retry. */
+const isRepeat = async (
+  { db }: Server,
+  tx: Transaction,
+  stored: Installation & { customerId: string | null },
+  change: Change,
+): Promise<boolean> => {
+  if (change.status === 'installed' && stored.customerId) {
+    const router = await tx.get(db.routers.doc(stored.customerId));
+    return router?.serial === change.routerSerial;
+  }
+  const { visitDate, rejectionReason } = detailsAfter(stored, change);
+  return (
+    stored.status === change.status &&
+    stored.visitDate === visitDate &&
+    stored.rejectionReason === rejectionReason
+  );
+};
+
 export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
   call,
   change,
@@ -40,9 +71,7 @@ export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
   const ref = call.db.installationRequests.doc(reference);
   const { request, changed } = await call.transact(async tx => {
     const stored = found(await tx.get(ref), 'reference');
-    const visitDate =
-      status === 'scheduled' ? change.visitDate : stored.visitDate;
-    if (stored.status === status && stored.visitDate === visitDate) {
+    if (await isRepeat(call, tx, stored, change)) {
       return { request: stored, changed: false };
     }
     if (stored.status === 'installed') {
@@ -61,8 +90,7 @@ export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
       ...stored,
       status,
       timeline: [...stored.timeline, { status, at: instant(call.now()) }],
-      visitDate,
-      rejectionReason: status === 'rejected' ? change.reason : null,
+      ...detailsAfter(stored, change),
       customerId:
         status === 'installed'
           ? await enrol(call, tx, stored, change.routerSerial)

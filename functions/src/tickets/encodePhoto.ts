@@ -1,13 +1,10 @@
-import pLimit from 'p-limit';
 import { limits } from '../../../domain/limits';
 import { refusal } from '../core/refusal';
+import { inTurn } from '../core/turns';
 
 /** Leaves room within Firestore's 1 MiB for a document. */
 const STORED_BYTES = 950_000;
 const JPEG_QUALITIES = [80, 60, 40, 20];
-
-/** A small file can unpack to hundreds of megabytes, so pictures take turns. */
-const inTurn = pLimit(1);
 
 // Loaded on first use: most calls carry no photo and should start quickly.
 const loadSharp = async () => {
@@ -50,9 +47,10 @@ export const encodePhoto = async (bytes: Buffer): Promise<Buffer> => {
     })
     .flatten({ background: 'white' });
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await inTurn(() => picture.jpeg({ quality }).toBuffer()).catch(
-      unreadable,
-    );
+    // A small file can unpack to hundreds of megabytes, so pictures take turns.
+    const jpeg = await inTurn('photo', () =>
+      picture.jpeg({ quality }).toBuffer(),
+    ).catch(unreadable);
     if (jpeg.length <= STORED_BYTES) {
       return jpeg;
     }

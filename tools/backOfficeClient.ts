@@ -23,18 +23,20 @@ export interface Connection {
   password: string;
 }
 
-export const readConnection = (): Connection => {
-  const project = setting('KUNANG_PROJECT');
-  const { KUNANG_FUNCTIONS_URL, KUNANG_AUTH_URL } = process.env;
+export const readConnection = (
+  environment: NodeJS.ProcessEnv = process.env,
+): Connection => {
+  const project = setting('KUNANG_PROJECT', environment);
+  const { KUNANG_FUNCTIONS_URL, KUNANG_AUTH_URL } = environment;
   return {
     project,
     functionsUrl:
       KUNANG_FUNCTIONS_URL ||
       `https://${settings.region}-${project}.cloudfunctions.net`,
     authUrl: KUNANG_AUTH_URL || 'https://identitytoolkit.googleapis.com',
-    apiKey: setting('KUNANG_API_KEY'),
-    email: setting('KUNANG_STAFF_EMAIL'),
-    password: setting('KUNANG_STAFF_PASSWORD'),
+    apiKey: setting('KUNANG_API_KEY', environment),
+    email: setting('KUNANG_STAFF_EMAIL', environment),
+    password: setting('KUNANG_STAFF_PASSWORD', environment),
   };
 };
 

@@ -20,8 +20,11 @@ export const print = (text: string): void => console.log(printable(text));
 export const misuse = (problem: string): Error =>
   new Error(`${problem} See --help.`);
 
-export const setting = (name: string): string => {
-  const value = process.env[name];
+export const setting = (
+  name: string,
+  environment: NodeJS.ProcessEnv = process.env,
+): string => {
+  const value = environment[name];
   if (!value) {
     throw misuse(`Set ${name} in the environment.`);
   }

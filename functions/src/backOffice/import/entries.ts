@@ -60,7 +60,8 @@ const readRow = (sheet: Sheet, readers: CellReaders, { cells }: SheetRow) => {
     const cell = cells[sheet.positions[field] ?? -1] ?? '';
     if (isBlank(cell)) {
       if (isRequired(field)) {
-        faults.push([field, `The cell is empty, and ${field} is required`]);
+        const state = cell ? `holds only ${quoted(cell)}` : 'is empty';
+        faults.push([field, `The cell ${state}, and ${field} is required`]);
       }
       return;
     }

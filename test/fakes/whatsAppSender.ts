@@ -13,6 +13,9 @@ export const fakeWhatsAppSender = (firestore: Firestore) => {
   );
   const sender: WhatsAppSender = {
     send: async message => {
+      if (!message.to.startsWith('+')) {
+        return 'refused';
+      }
       const { code } = message.parameters;
       await add({ ...message, ...(code && { code }) });
       return 'accepted';

@@ -58,6 +58,12 @@ export const issueDueBills = (
 
 export const issueBills: SweepStep = sweep => {
   let packages: Promise<Package[]> | undefined;
+  // Read only once a bill is due. A failed read must not fail every later bill.
+  const catalogue = () =>
+    (packages ??= readPackages(sweep).catch((error: unknown) => {
+      packages = undefined;
+      throw error;
+    }));
   return changeDue(
     sweep,
     {
@@ -68,8 +74,7 @@ export const issueBills: SweepStep = sweep => {
     async (tx, stored) => {
       // A damaged record must fail here, and not become a wrong bill.
       const subscription = subscriptionSchema.parse(stored);
-      packages ??= readPackages(sweep);
-      const issued = issueDueBills(sweep, tx, subscription, await packages);
+      const issued = issueDueBills(sweep, tx, subscription, await catalogue());
       return Array<string>(issued).fill('billsIssued');
     },
   );

@@ -5,7 +5,7 @@ import type { DeviceToken } from '../core/collections';
 import { found } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
-import type { Delivery } from './delivery';
+import { reachedAnyone, type Delivery } from './delivery';
 import type { StoredNotice } from './notices';
 import { earliestSend, objectionTo } from './verdict';
 
@@ -19,11 +19,6 @@ export interface Claim {
   devices: DeviceToken[];
   whatsAppTo: string | null;
 }
-
-export const reachedAnyone = ({ phones, whatsapp }: Delivery): boolean =>
-  Object.values(phones).includes('sent') ||
-  whatsapp === 'accepted' ||
-  whatsapp === 'unknown';
 
 /** Checks a due notice once more, and takes the lease or records why not. */
 export const claimNotice = async (

@@ -4,12 +4,13 @@ import { linkTo } from '../../../domain/links';
 import { destinationOf } from '../../../domain/notices/kinds';
 import { noticeText, wordingOf } from '../../../domain/notices/texts';
 import { askAdapter } from '../core/askAdapter';
+import { stableId } from '../core/ids';
 import { found } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { visitDue, type SweepStep } from '../sweep/steps';
-import { claimNotice, reachedAnyone, type Claim } from './claim';
-import type { Delivery } from './delivery';
+import { claimNotice, type Claim } from './claim';
+import { missedAnyone, reachedAnyone, type Delivery } from './delivery';
 import { isWhatsAppTemplate, sendWhatsApp } from './whatsApp';
 
 const ATTEMPTS_BEFORE_ALARM = 5;
@@ -25,7 +26,8 @@ const sendPushes = async (
 ): Promise<Results['phones']> => {
   const push = {
     ...noticeText(notice, language, server.today()),
-    key: notice.id,
+    // Hashed, since Apple refuses a collapse id of more than 64 bytes.
+    key: stableId(notice.id),
     link: linkTo(destinationOf(notice)),
   };
   return Object.fromEntries(
@@ -79,12 +81,12 @@ const record = async (
     });
     return state;
   };
-  if (stored.attempts !== attempt) {
-    // Our lease ran out and a later claim decides what happens next.
+  if (stored.state === 'sending' && stored.attempts !== attempt) {
+    // Our lease ran out, and the claim that holds it now decides what is next.
     tx.update(ref, { delivery });
     return stored.state;
   }
-  if (Object.values(phones).includes('failed') || whatsapp === 'refused') {
+  if (missedAnyone(delivery)) {
     return settle('retrying', 'send_failed');
   }
   return reachedAnyone(delivery)
@@ -104,6 +106,11 @@ const deliver = async (
     sendPushes(server, claim),
     sendMessage(server, claim),
   ]);
+  if (whatsapp === 'unknown') {
+    logger.error(
+      `Notice ${id} may not have reached WhatsApp, and is not sent there again`,
+    );
+  }
   const state = await server.transact(tx =>
     record(server, tx, claim, { phones, whatsapp }),
   );

@@ -21,3 +21,11 @@ export interface Delivery {
   /** `unknown` is written before sending, and only `refused` is tried again. */
   whatsapp: WhatsAppOutcome | null;
 }
+
+export const reachedAnyone = ({ phones, whatsapp }: Delivery): boolean =>
+  Object.values(phones).includes('sent') ||
+  whatsapp === 'accepted' ||
+  whatsapp === 'unknown';
+
+export const missedAnyone = ({ phones, whatsapp }: Delivery): boolean =>
+  Object.values(phones).includes('failed') || whatsapp === 'refused';

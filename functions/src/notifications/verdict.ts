@@ -9,7 +9,8 @@ import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import type { DropCause } from './delivery';
 
-const REPLY_IS_NEWS_FOR = 2 * DAY;
+/** For a kind with no check of its own, so that its retries end. */
+const NEWS_FOR = 2 * DAY;
 
 export const earliestSend = (topic: NoticeTopic, time: number): number =>
   declarationOf(topic).atOnce ? time : nextSendingTime(time);
@@ -25,8 +26,6 @@ export const objectionTo = async (
 ): Promise<DropCause | 'payment_pending' | null> => {
   const { db, now, today } = server;
   switch (notice.kind) {
-    case 'ticket_reply':
-      return unless(now() < Date.parse(notice.createdAt) + REPLY_IS_NEWS_FOR);
     case 'ticket_status': {
       const ticket = await tx.get(db.tickets.doc(notice.ticketId));
       return unless(ticket?.status === notice.status);
@@ -50,7 +49,9 @@ export const objectionTo = async (
           quotaLevel(usage?.days ?? [], quota) === level,
       );
     }
-    default: {
+    case 'bill_issued':
+    case 'bill_due_soon':
+    case 'bill_due': {
       const bill = await tx.get(db.bills.doc(notice.billId));
       if (!bill || bill.status === 'void') {
         return 'bill_void';
@@ -63,5 +64,7 @@ export const objectionTo = async (
       }
       return bill.status === 'pending' ? 'payment_pending' : null;
     }
+    default:
+      return unless(now() < Date.parse(notice.createdAt) + NEWS_FOR);
   }
 };

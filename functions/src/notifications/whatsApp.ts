@@ -3,6 +3,7 @@ import type { Language } from '../../../domain/records';
 import { settings } from '../../../domain/settings';
 import { askAdapter } from '../core/askAdapter';
 import type { Server } from '../core/server';
+import type { WhatsAppMessage } from '../ports';
 
 const { brand } = settings;
 
@@ -48,26 +49,35 @@ const templates = {
 
 export type WhatsAppTemplate = keyof typeof templates;
 
+export const WHATSAPP_TEMPLATES = Object.keys(templates) as WhatsAppTemplate[];
+
 export const isWhatsAppTemplate = (name: string): name is WhatsAppTemplate =>
   name in templates;
 
 export type WhatsAppOutcome = 'accepted' | 'refused' | 'unknown';
 
-export const sendWhatsApp = async (
-  server: Server,
+export const whatsAppMessage = (
   to: string,
   template: WhatsAppTemplate,
   language: Language,
   values: Record<string, string>,
-): Promise<WhatsAppOutcome> => {
+): WhatsAppMessage => {
   const pattern = templates[template][language];
   // WhatsApp refuses a parameter that the template does not have.
   const parameters = Object.fromEntries(
     Object.entries(values).filter(([name]) => pattern.includes(`{${name}}`)),
   );
   const text = fillIn(pattern, parameters);
+  return { to, template, language, parameters, text };
+};
+
+export const sendWhatsApp = async (
+  server: Server,
+  ...content: Parameters<typeof whatsAppMessage>
+): Promise<WhatsAppOutcome> => {
+  const message = whatsAppMessage(...content);
   const answer = await askAdapter(server, 'whatsApp', sender =>
-    sender.send({ to, template, language, parameters, text }),
+    sender.send(message),
   );
   if (answer.answered) {
     return answer.value;

@@ -20,8 +20,9 @@ export interface SweepBudget {
 
 const BUDGET: SweepBudget = {
   milliseconds: (SWEEP_TIMEOUT_SECONDS - 60) * SECOND,
-  // Firestore's limit for a cold collection, and for an index on a rising time.
-  recordsPerSecond: 500,
+  // Firestore takes 500 writes a second to a new collection, or to one with an
+  // index on a rising time. The rest is left for the subscribers' own writes.
+  recordsPerSecond: 400,
 };
 
 /**
@@ -52,14 +53,14 @@ export const runSweep = async (
   budget: Partial<SweepBudget> = {},
 ): Promise<SweepReport> => {
   const { milliseconds, recordsPerSecond } = { ...BUDGET, ...budget };
-  const startedAt = Date.now();
+  const startedAt = performance.now();
   const report: SweepReport = { counts: {}, finished: true };
   const count = (outcome: string) => {
     report.counts[outcome] = (report.counts[outcome] ?? 0) + 1;
   };
   for (const [step, stopBy] of STEPS) {
     const hasTime = () => {
-      const inTime = Date.now() - startedAt < milliseconds * stopBy;
+      const inTime = performance.now() - startedAt < milliseconds * stopBy;
       report.finished &&= inTime;
       return inTime;
     };

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   DocumentReference,
   Query,
-  QueryDocumentSnapshot,
+  QuerySnapshot,
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
@@ -11,9 +11,13 @@ import { chunksOf } from '../core/chunks';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 2000;
+/** No more than a second's writes start together. */
+const GROUP_SIZE = 400;
 const RECORDS_PER_TRANSACTION = 100;
 const PARALLEL_VISITS = 25;
+/** One before the port is called and one after. */
+const WRITES_PER_VISIT = 2;
 
 export interface Sweep extends Server {
   recordsPerSecond: number;
@@ -30,25 +34,31 @@ interface Due<T> {
   upTo: string;
 }
 
-const forEachPage = async <T>(
+/** Reads the due keys a page at a time, and hands them over in paced groups. */
+const forEachGroup = async <T>(
   sweep: Sweep,
   { among, field, upTo }: Due<T>,
+  recordsPerSecond: number,
   work: (refs: DocumentReference<T>[]) => Promise<unknown>,
 ): Promise<void> => {
-  const due = among.where(field, '<=', upTo).orderBy(field).select(field);
-  let last: QueryDocumentSnapshot | undefined;
-  while (sweep.hasTime()) {
-    const nextPageAt =
-      Date.now() + (PAGE_SIZE / sweep.recordsPerSecond) * SECOND;
-    const { docs } = await (last ? due.startAfter(last) : due)
-      .limit(PAGE_SIZE)
-      .get();
-    await work(docs.map(doc => doc.ref as DocumentReference<T>));
-    if (docs.length < PAGE_SIZE) {
-      return;
+  const first = among
+    .where(field, '<=', upTo)
+    .orderBy(field)
+    .select(field)
+    .limit(PAGE_SIZE);
+  let page: Query | undefined = first;
+  while (page && sweep.hasTime()) {
+    const { docs }: QuerySnapshot = await page.get();
+    for (const group of chunksOf(docs, GROUP_SIZE)) {
+      if (!sweep.hasTime()) {
+        return;
+      }
+      await Promise.all([
+        work(group.map(doc => doc.ref as DocumentReference<T>)),
+        sleep((group.length / recordsPerSecond) * SECOND),
+      ]);
     }
-    last = docs.at(-1);
-    await sleep(Math.max(0, nextPageAt - Date.now()));
+    page = docs.length < PAGE_SIZE ? undefined : first.startAfter(docs.at(-1));
   }
 };
 
@@ -91,7 +101,7 @@ export const changeDue = <T>(
       }
     }
   };
-  return forEachPage(sweep, due, refs =>
+  return forEachGroup(sweep, due, sweep.recordsPerSecond, refs =>
     Promise.all(chunksOf(refs, RECORDS_PER_TRANSACTION).map(changeTogether)),
   );
 };
@@ -112,7 +122,8 @@ export const visitDue = <T>(
       reportFailure(sweep, path, error);
     }
   };
-  return forEachPage(sweep, due, refs =>
+  const pace = sweep.recordsPerSecond / WRITES_PER_VISIT;
+  return forEachGroup(sweep, due, pace, refs =>
     Promise.all(refs.map(ref => limit(visitInTime, ref))),
   );
 };

@@ -5,6 +5,7 @@ import { restoreService, stopService } from '../accounts/suspension';
 import type { Handler } from '../core/handlers';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
+import { transactFor } from '../payments/transactFor';
 import { forgetCodes } from '../signIn/codeStore';
 import { endEverySignIn } from '../signIn/signIns';
 
@@ -27,7 +28,7 @@ export const setAccountStatus: Handler<'setAccountStatus'> = (
   call,
   { customerId, status, reason = null },
 ) =>
-  call.transact(async tx => {
+  transactFor(call, customerId, async tx => {
     const account = await loadAccount(call, tx, customerId);
     if (status === account.subscription.status && status !== 'suspended') {
       return;
@@ -54,7 +55,7 @@ export const changePhone: Handler<'changePhone'> = (
   call,
   { customerId, phone },
 ) =>
-  call.transact(async tx => {
+  transactFor(call, customerId, async tx => {
     const account = await loadAccount(call, tx, customerId);
     requireNotTerminated(account);
     if (account.customer.phoneE164 !== phone) {
@@ -68,7 +69,7 @@ export const clearSignInLock: Handler<'clearSignInLock'> = (
   call,
   { customerId },
 ) =>
-  call.transact(async tx => {
+  transactFor(call, customerId, async tx => {
     const { phoneE164 } = (await loadAccount(call, tx, customerId)).customer;
     if (phoneE164) {
       forgetCodes(call, tx, phoneE164);

@@ -14,6 +14,7 @@ import { found } from '../core/refusal';
 import type { Server } from '../core/server';
 import { read, type Transaction } from '../core/transaction';
 import { switchPackage } from '../orders/switchPackage';
+import { transactFor } from '../payments/transactFor';
 import { unreadRouter } from '../wifi/routers';
 
 export const addSubscriber: Handler<'addSubscriber'> = (
@@ -72,7 +73,7 @@ const nextBillDateOf = async (
 };
 
 export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
-  call.transact(async tx => {
+  transactFor(call, change.customerId, async tx => {
     const { db } = call;
     const { customerId, packageId, routerSerial } = change;
     const { customer, subscription } = await loadAccount(call, tx, customerId);

@@ -7,7 +7,7 @@ export const linkTo = (destination: Destination): string =>
     ? `kunang://${destination.to}/${destination.id}`
     : `kunang://${destination.to}`;
 
-const LINK = /^kunang:\/\/([a-z]+)(?:\/([\w-]{1,128}))?\/?(?:[?#].*)?$/i;
+const LINK = /^kunang:\/\/([a-z]+)(?:\/([a-z\d][\w-]{0,127}))?\/?(?:[?#].*)?$/i;
 
 export const parseLink = (url: string): Destination | null => {
   const [, host, id] = LINK.exec(url) ?? [];

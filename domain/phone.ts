@@ -15,8 +15,7 @@ export type ParsedPhone =
 
 // Spaces, dots, brackets, every dash, and the invisible direction marks and
 // joiners that come along when a number is copied from a chat or a contact.
-const DECORATION =
-  /[\s.()[\]\-\u00ad\u061c\u200b-\u2015\u202a-\u202e\u2043\u2060-\u2069\u2212\ufe58\ufe63]/g;
+const DECORATION = /[\s.()[\]\u2043\p{Dash}\p{Default_Ignorable_Code_Point}]/gu;
 
 const undecorate = (text: string): string =>
   text.normalize('NFKC').replace(DECORATION, '');

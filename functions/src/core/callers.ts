@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import type {
   CallableRequest,
   CallableResponse,
@@ -21,13 +22,24 @@ export interface Caller {
   reportProgress(progress: object): void;
 }
 
+const addressIn = (forwardedFor = ''): string | null => {
+  // Google's front end appends the last entry; a caller can forge the others.
+  const address = forwardedFor.split(',').at(-1)?.trim() || null;
+  if (!address || !isIPv6(address) || address.includes('.')) {
+    return address;
+  }
+  // One IPv6 line owns a whole /64, and can call from any address in it.
+  const omitted = 8 - address.split(':').filter(Boolean).length;
+  const groups = address.replace('::', `${':0'.repeat(omitted)}:`).split(':');
+  return groups.slice(0, 4).join(':');
+};
+
 export const callerOf = (
   { auth, rawRequest }: CallableRequest,
   response?: CallableResponse,
 ): Caller => ({
   claims: auth ? { ...auth.token, uid: auth.uid } : null,
-  // Google's front end appends the last entry; a caller can forge the others.
-  address: rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() || null,
+  address: addressIn(rawRequest.get('x-forwarded-for')),
   reportProgress: progress => response?.sendChunk(progress),
 });
 

@@ -11,7 +11,7 @@ export interface CodeState {
   expiresAt: number;
   sentAt: number[];
   wrongAt: number[];
-  /** Wrong guesses since the last lock or sign-in. A resend keeps it. */
+  /** Those of `wrongAt` since the last lock or sign-in. A resend keeps it. */
   attempts: number;
   lockedUntil: number;
 }
@@ -103,7 +103,7 @@ export const judgeGuess = (
     return { next: spent, refused: null };
   }
   const wrongAt = [...withinADay(state.wrongAt, now), now];
-  const attempts = state.attempts + 1;
+  const attempts = Math.min(state.attempts + 1, wrongAt.length);
   const attemptsLeft = Math.min(
     rules.guessesBeforeLock - attempts,
     rules.wrongGuessesPerDay - wrongAt.length,

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
 import { CODE_LENGTH } from '../../../domain/code';
 import { settings } from '../../../domain/settings';
 import { holderOfPhone } from '../accounts/numbers';
@@ -46,6 +47,7 @@ export const requestCode: Handler<'requestCode'> = async (
   });
   // When the outcome is unknown the code may yet arrive, so it stays valid.
   if (outcome === 'refused') {
+    logger.warn('The WhatsApp sender refused a sign-in code');
     await withCodeState(call, phone, async (tx, state) => {
       if (state.codeHash === codeHash) {
         saveCodeState(call, tx, phone, withoutUnsentCode(state));

@@ -3,6 +3,7 @@ import { instant } from '../../../domain/calendar';
 import type { SignIn } from '../../../domain/records';
 import { settings } from '../../../domain/settings';
 import type { Handler } from '../core/handlers';
+import { refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 
@@ -58,13 +59,14 @@ export const openSignIn = async (
   return id;
 };
 
-export const checkSignIn: Handler<'checkSignIn'> = async ({
-  db,
-  now,
-  signInId,
-}) => {
-  await db.signIns.doc(signInId).update({ lastSeenAt: instant(now()) });
-};
+export const checkSignIn: Handler<'checkSignIn'> = call =>
+  call.transact(async tx => {
+    const signIn = call.db.signIns.doc(call.signInId);
+    if (!(await tx.get(signIn))) {
+      throw refusal('sign-in-ended');
+    }
+    tx.update(signIn, { lastSeenAt: instant(call.now()) });
+  });
 
 export const endSignIn: Handler<'endSignIn'> = (call, { signInId }) =>
   call.transact(async tx => {

@@ -54,17 +54,16 @@ export const verifyCode: Handler<'verifyCode'> = async (
     if (!customer) {
       throw refusal('not-registered');
     }
+    const signInId = await openSignIn(call, tx, customer.id, deviceName ?? '');
     return {
-      customerId: customer.id,
       activated: activate(call, tx, customer),
-      signInId: await openSignIn(call, tx, customer.id, deviceName ?? ''),
+      // Signing changes nothing, and if it fails here the code is not spent.
+      token: await call.auth.createCustomToken(customer.id, { signInId }),
     };
   });
 
   if (verdict.refused) {
     throw refusal(verdict.refused.reason, verdict.refused);
   }
-  const { customerId, signInId, activated } = verdict;
-  const token = await call.auth.createCustomToken(customerId, { signInId });
-  return { token, activated };
+  return verdict;
 };

@@ -23,9 +23,9 @@ export const hourOf = (time: number): number =>
 export const startOfDay = (day: Day): number =>
   Date.parse(`${day}T00:00:00Z`) - WIB_OFFSET;
 
-/** A year outside 1900 to 2099 is a slip of the hand. */
+/** A year outside 1900 to 2199 is a slip of the hand. */
 export const isDay = (text: string): boolean =>
-  /^(19|20)\d\d-\d\d-\d\d$/.test(text) &&
+  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) &&
   !Number.isNaN(startOfDay(text)) &&
   dayOf(startOfDay(text)) === text;
 

@@ -5,6 +5,7 @@ import type { Action } from '../../../domain/actions/declare';
 import { identifyStaff, identifySubscriber, type Caller } from './callers';
 import { recordingChanges } from './changeLog';
 import type { Call, CallBy, HandlerOf, Handlers } from './handlers';
+import { parseInput } from './input';
 import { refusal } from './refusal';
 import type { Server } from './server';
 
@@ -14,22 +15,6 @@ export type Endpoint = (
   data: unknown,
 ) => Promise<unknown>;
 
-const LONGEST_MESSAGE = 300;
-
-const parse = <Schema extends z.ZodTypeAny>(
-  schema: Schema,
-  data: unknown,
-): z.output<Schema> => {
-  const parsed = schema.safeParse(data ?? {});
-  if (parsed.success) {
-    return parsed.data;
-  }
-  const [issue] = parsed.error.issues;
-  const field = issue?.path.join('.') || 'input';
-  const message = `${field}: ${issue?.message}`.slice(0, LONGEST_MESSAGE);
-  throw refusal('invalid-input', { field, message });
-};
-
 /** Checks who calls before looking at what they sent. */
 const admit = async (
   name: string,
@@ -38,11 +23,11 @@ const admit = async (
   data: unknown,
 ): Promise<[Call, unknown]> => {
   if (access === 'anyone') {
-    return [call, parse(schema, data)];
+    return [call, parseInput(schema, data)];
   }
   if (access === 'staff') {
     const staff = await identifyStaff(call, call.claims);
-    const input = parse(schema, data);
+    const input = parseInput(schema, data);
     const transact = recordingChanges(call, staff, name, input);
     return [{ ...call, transact }, input];
   }
@@ -50,7 +35,7 @@ const admit = async (
   if (access === 'active' && subscriber.customer.status === 'suspended') {
     throw refusal('suspended');
   }
-  return [{ ...call, ...subscriber }, parse(schema, data)];
+  return [{ ...call, ...subscriber }, parseInput(schema, data)];
 };
 
 export const endpoint =
@@ -88,7 +73,7 @@ export const dispatcher = <Table extends Record<string, Action>>(
     ]),
   );
   return async (server, caller, data) => {
-    const { action, input } = parse(envelope, data);
+    const { action, input } = parseInput(envelope, data);
     const run = byName.get(action);
     if (!run) {
       throw refusal('invalid-input', {

@@ -1,3 +1,4 @@
+import { takeUnindexedQueries, watchServerQueries } from './serverQueries';
 import { closeWorlds } from './world';
 
 // Keeps the output readable, and lets a test see exactly what would be logged.
@@ -12,3 +13,12 @@ jest.setTimeout(120_000);
 
 beforeEach(() => jest.clearAllMocks());
 afterAll(closeWorlds);
+
+// The emulator answers any query; Firestore refuses one that has no index.
+watchServerQueries();
+afterEach(() => {
+  const unindexed = takeUnindexedQueries().join('\n');
+  if (unindexed) {
+    throw new Error(`firestore.indexes.json has no index for:\n${unindexed}`);
+  }
+});

@@ -1,0 +1,43 @@
+import {
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import type { Backend } from '../backend';
+import { createCall } from './calls';
+import type { Clients } from './clients';
+import { createListen } from './listen';
+import { createWrites } from './writes';
+
+export const createBackend = ({
+  auth,
+  firestore,
+  functions,
+}: Clients): Backend => {
+  let networkEnabled = true;
+  return {
+    ...createWrites(firestore),
+    call: createCall(functions),
+    listen: createListen(firestore),
+    signIn: async token => {
+      const { user } = await signInWithCustomToken(auth, token);
+      const { claims } = await user.getIdTokenResult();
+      return { customerId: user.uid, signInId: String(claims.signInId) };
+    },
+    signOut: () => signOut(auth),
+    watchUser: handler =>
+      onAuthStateChanged(auth, user => handler(user?.uid ?? null)),
+    idToken: async () => {
+      await auth.authStateReady();
+      return auth.currentUser?.getIdToken();
+    },
+    setNetwork: async enabled => {
+      // Enabling a network that is already enabled restarts the SDK's streams.
+      if (enabled !== networkEnabled) {
+        networkEnabled = enabled;
+        await (enabled ? enableNetwork : disableNetwork)(firestore);
+      }
+    },
+  };
+};

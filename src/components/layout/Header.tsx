@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, TOUCH_SIZE } from '../../theme/metrics';
+import Text from '../base/Text';
+import RoundButton from '../controls/RoundButton';
+import Row from './Row';
+
+export interface HeaderProps {
+  title?: string;
+  /** A tab has a large title and no way back. */
+  tab?: boolean;
+  action?: ReactNode;
+}
+
+const Header = ({ title, tab, action }: HeaderProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return tab ? (
+    <Row spread style={styles.bar}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {action}
+    </Row>
+  ) : (
+    <Row gap={8}>
+      <RoundButton
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+      />
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={layout.fill}
+      >
+        {title}
+      </Text>
+      <View style={styles.end}>{action}</View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { minHeight: TOUCH_SIZE },
+  end: { minWidth: TOUCH_SIZE },
+});
+
+export default Header;

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { layout, TOUCH_SIZE } from '../../theme/metrics';
+import Icon, { type IconName } from '../base/Icon';
+import IconTile, { type IconTileProps } from '../base/IconTile';
+import Text from '../base/Text';
+import Touchable from '../controls/Touchable';
+import Row from './Row';
+
+interface Props
+  extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> {
+  title: string;
+  subtitle?: string;
+  tile?: IconTileProps;
+  icon?: IconName;
+  color?: ColorName;
+  subtitleColor?: ColorName;
+  /** A chip or an amount. It drops below the title when there is no room beside it. */
+  detail?: ReactNode;
+  /** Always at the end. A row that is pressed and has neither shows a chevron. */
+  accessory?: ReactNode;
+  onPress?(): void;
+}
+
+const ListRow = ({
+  title,
+  subtitle,
+  tile,
+  icon,
+  color,
+  subtitleColor = 'muted',
+  detail,
+  accessory,
+  ...press
+}: Props) => {
+  const content = (
+    <Row style={styles.row}>
+      {tile && <IconTile {...tile} />}
+      {icon && <Icon name={icon} color={color} />}
+      <Row spread gap={8} style={layout.fill}>
+        <View style={styles.texts}>
+          <Text variant="strong" color={color}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {detail}
+      </Row>
+      {accessory ??
+        (press.onPress && !detail && (
+          <Icon name="chevron-right" color="muted" />
+        ))}
+    </Row>
+  );
+  return press.onPress ? <Touchable {...press}>{content}</Touchable> : content;
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE + 4, paddingVertical: 12 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});
+
+export default ListRow;

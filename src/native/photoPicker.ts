@@ -6,6 +6,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PhotoPick, PhotoPicker, PickedPhoto } from '../services/phone';
 
 // Any quality under 1 makes both platforms re-encode HEIC as JPEG, even when it needs no resizing.
@@ -30,8 +31,16 @@ const pickOf = (response: ImagePickerResponse): PhotoPick => {
     : { outcome: 'failed' };
 };
 
+// The picker never asks on iOS: with the camera refused it shows a black screen.
+const cameraRefused = async (): Promise<boolean> =>
+  Platform.OS === 'ios' &&
+  (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+
 export const photoPicker: PhotoPicker = {
   async pick(source, { maxCount, maxPixels }) {
+    if (source === 'camera' && (await cameraRefused())) {
+      return { outcome: 'denied' };
+    }
     const options: OptionsCommon = {
       mediaType: 'photo',
       maxWidth: maxPixels,

@@ -1,11 +1,16 @@
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { photoPicker } from '../../../src/native/photoPicker';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 
 const limits = { maxCount: 2, maxPixels: 1600 };
 const asset = { uri: 'file:///a.jpg', fileSize: 900, type: 'image/jpeg' };
@@ -54,4 +59,14 @@ test.each([
   jest.replaceProperty(Platform, 'OS', os);
   const { outcome } = await pickFromGallery({ assets: [{ ...asset, type }] });
   expect(outcome).toBe(expected);
+});
+
+test('reports a camera that iOS has refused, without opening it', async () => {
+  Platform.OS = 'ios';
+  launchCamera.mockClear();
+  request.mockResolvedValueOnce('blocked');
+  expect(await photoPicker.pick('camera', limits)).toEqual({
+    outcome: 'denied',
+  });
+  expect(launchCamera).not.toHaveBeenCalled();
 });

@@ -49,6 +49,7 @@ export const goLive = async (runtime: Runtime): Promise<Unsubscribe> => {
     ...copyChoicesUp(runtime, backend),
     ...followRouter(runtime),
     ...noteWhenCurrent(runtime),
+    connection.onAnswer(feeds.retryFailed),
     () => feeds.connect(null),
   );
   feeds.connect(backend);

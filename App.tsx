@@ -1,0 +1,43 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import Preferences from './src/components/app/Preferences';
+import ErrorBoundary from './src/components/feedback/ErrorBoundary';
+import { isConfigured } from './src/config/provider';
+import { useLaunch } from './src/hooks/useLaunch';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import AppNavigator from './src/navigation/AppNavigator';
+import NotConfiguredScreen from './src/screens/NotConfiguredScreen';
+import RecoveryScreen from './src/screens/RecoveryScreen';
+import type { Services } from './src/services/services';
+
+const App = ({ services }: { services: Services }) => {
+  const runtime = useLaunch(services);
+  // The launch screen shows through until the saved language and theme are known.
+  return (
+    runtime && (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <RuntimeContext value={runtime}>
+            <Provider store={runtime.store}>
+              <Preferences>
+                <ErrorBoundary Fallback={RecoveryScreen}>
+                  {isConfigured(services.provider) ? (
+                    <AppNavigator />
+                  ) : (
+                    <NotConfiguredScreen />
+                  )}
+                </ErrorBoundary>
+              </Preferences>
+            </Provider>
+          </RuntimeContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    )
+  );
+};
+
+export default App;

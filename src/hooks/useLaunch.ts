@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { createRuntime, type Runtime } from '../services/runtime';
+import type { Services } from '../services/services';
+import { recordsDropped } from '../store/records';
+import { useRuntime } from './useRuntime';
+
+/** Null until what the phone has saved is read. */
+export const useLaunch = (services: Services): Runtime | null => {
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  useEffect(() => {
+    createRuntime(services).then(setRuntime);
+  }, [services]);
+  return runtime;
+};
+
+const afterFirstFrame = (): Promise<void> =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 0)));
+
+/** Once the first screen is drawn, loads the others and Firebase. */
+export const useGoLive = (loadScreens: () => unknown): void => {
+  const runtime = useRuntime();
+  useEffect(() => {
+    const running = afterFirstFrame().then(async () => {
+      loadScreens();
+      const { goLive } = await import('../services/background');
+      return goLive(runtime);
+    });
+    return () => {
+      running.then(stop => stop());
+    };
+  }, [runtime, loadScreens]);
+};
+
+/** A record may be what broke the screen, and records can be fetched again. */
+export const useDropRecords = (): (() => void) => {
+  const { store } = useRuntime();
+  return () => store.dispatch(recordsDropped());
+};

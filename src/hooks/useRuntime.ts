@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { useSelector } from 'react-redux';
+import type { Runtime } from '../services/runtime';
+import type { RootState } from '../store';
+import { selectOnline } from '../store/selectors';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export const useRuntime = (): Runtime => {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime needs to be inside <App>');
+  }
+  return runtime;
+};
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useOnline = (): boolean => useAppSelector(selectOnline);
+
+/** Online and in front: the only time that asking the server is of any use. */
+export const useAwake = (): boolean =>
+  useAppSelector(state => selectOnline(state) && state.device.inForeground);

@@ -1,0 +1,24 @@
+// Everything that Welcome and Home can be drawn without.
+export { default as Account } from '../screens/AccountScreen';
+export { default as AddOns } from '../screens/AddOnsScreen';
+export { default as BillDetail } from '../screens/BillDetailScreen';
+export { default as Bills } from '../screens/BillsScreen';
+export { default as CodeEntry } from '../screens/CodeEntryScreen';
+export { default as Contact } from '../screens/ContactScreen';
+export { default as EditWifi } from '../screens/EditWifiScreen';
+export { default as Help } from '../screens/HelpScreen';
+export { default as InstallationRequest } from '../screens/InstallationRequestScreen';
+export { default as InstallationStatus } from '../screens/InstallationStatusScreen';
+export { default as NewTicket } from '../screens/NewTicketScreen';
+export { default as Notifications } from '../screens/NotificationsScreen';
+export { default as Payment } from '../screens/PaymentScreen';
+export { default as PaymentHistory } from '../screens/PaymentHistoryScreen';
+export { default as PaymentMethod } from '../screens/PaymentMethodScreen';
+export { default as PhoneEntry } from '../screens/PhoneEntryScreen';
+export { default as SignedInPhones } from '../screens/SignedInPhonesScreen';
+export { default as Suspended } from '../screens/SuspendedScreen';
+export { default as TicketDetail } from '../screens/TicketDetailScreen';
+export { default as Troubleshoot } from '../screens/TroubleshootScreen';
+export { default as Upgrade } from '../screens/UpgradeScreen';
+export { default as Usage } from '../screens/UsageScreen';
+export { default as Wifi } from '../screens/WifiScreen';

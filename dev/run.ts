@@ -3,6 +3,7 @@ import { FUNCTIONS_URL, PAGE_URL, PORTS } from './addresses';
 import { devApi } from './devApi';
 import { runCommand, untilStopped } from './tooling/command';
 import { EMULATOR_LOG, startEmulators } from './tooling/emulators';
+import { servePage } from './tooling/page';
 import { requireFreePort } from './tooling/prerequisites';
 
 /** Each function is its own process, which the first visitor should not wait for. */
@@ -17,9 +18,7 @@ runCommand(async onStop => {
     ...['requestCode', 'verifyCode', 'api'].map(warmUp),
   ]);
 
-  const { createServer } = await import('vite');
-  const page = await (await createServer()).listen();
-  onStop(() => page.close());
+  await servePage(onStop);
 
   // The emulator fires no schedule.
   const timer = setInterval(

@@ -39,7 +39,11 @@ const routerControls = z
   .extend({ customerId: id });
 
 export const routes: Routes = {
-  'POST /sample': loadSample,
+  'POST /sample': (stage, input) =>
+    loadSample(
+      stage,
+      z.object({ only: z.string().optional() }).parse(input).only,
+    ),
 
   'POST /subscribers': async (stage, input) => {
     const server = await stage.server();

@@ -32,6 +32,7 @@ const liveThroughBills = async (
   issueDays: Day[],
   owesLatest: boolean,
 ): Promise<void> => {
+  const offset = (await stage.fakes.clock.now()) - Date.now();
   for (const issueDay of issueDays) {
     const billId = `${customerId}_${monthOf(issueDay)}`;
     await stage.setTime(startOfDay(issueDay) + 8 * HOUR);
@@ -63,7 +64,7 @@ const liveThroughBills = async (
       await stage.concludePayment(paymentId, 'paid');
     }
   }
-  await stage.setTime(null);
+  await stage.setTime(Date.now() + offset);
 };
 
 const recordUsage = (
@@ -129,43 +130,67 @@ const openTicket = async (stage: Stage, customerId: string): Promise<void> => {
   });
 };
 
-/** Dates are relative to today, so the sample never ages. */
-export const loadSample = async (stage: Stage): Promise<void> => {
-  const { regular, newcomer, suspended, unlimited } = samplePeople;
-  const regularId = await addWithHistory(stage, {
-    ...regular,
-    months: 13,
-    renewedDaysAgo: 5,
-    owesLatest: true,
-    gigabytesPerDay: 7,
-  });
-  await openTicket(stage, regularId);
-  await addWithHistory(stage, {
-    ...suspended,
-    status: 'suspended',
-    months: 1,
-    renewedDaysAgo: 18,
-    owesLatest: true,
-    gigabytesPerDay: 3,
-  });
-  const familyId = await addWithHistory(stage, {
-    ...unlimited,
-    packageId: 'benderang',
-    months: 3,
-    renewedDaysAgo: 12,
-    owesLatest: false,
-    gigabytesPerDay: 31,
-  });
-  await stage.fakes.routers.control(serialOf(familyId), {
-    deviceCount: 14,
-    rssiDbm: -66,
-  });
+type Person = keyof typeof samplePeople;
 
-  const server = await stage.server();
-  await addTestSubscriber(server, {
-    ...newcomer,
-    status: 'pending_activation',
-    packageId: 'terang',
-  });
-  await runSweep(server);
+const LIVES: Record<
+  Person,
+  (stage: Stage, person: TestSubscriber) => Promise<unknown>
+> = {
+  regular: async (stage, person) => {
+    const history = {
+      months: 13,
+      renewedDaysAgo: 5,
+      owesLatest: true,
+      gigabytesPerDay: 7,
+    };
+    await openTicket(
+      stage,
+      await addWithHistory(stage, { ...person, ...history }),
+    );
+  },
+  newcomer: async (stage, person) =>
+    addTestSubscriber(await stage.server(), {
+      ...person,
+      status: 'pending_activation',
+      packageId: 'terang',
+    }),
+  suspended: (stage, person) =>
+    addWithHistory(stage, {
+      ...person,
+      status: 'suspended',
+      months: 1,
+      renewedDaysAgo: 18,
+      owesLatest: true,
+      gigabytesPerDay: 3,
+    }),
+  unlimited: async (stage, person) => {
+    const history = {
+      months: 3,
+      renewedDaysAgo: 12,
+      owesLatest: false,
+      gigabytesPerDay: 31,
+    };
+    const customerId = await addWithHistory(stage, {
+      ...person,
+      ...history,
+      packageId: 'benderang',
+    });
+    await stage.fakes.routers.control(serialOf(customerId), {
+      deviceCount: 14,
+      rssiDbm: -66,
+    });
+  },
+};
+
+/** Dates are relative to today, so the sample never ages. */
+export const loadSample = async (
+  stage: Stage,
+  only?: string,
+): Promise<void> => {
+  for (const [who, person] of Object.entries(samplePeople)) {
+    if (!only || only === who) {
+      await LIVES[who as Person](stage, person);
+    }
+  }
+  await runSweep(await stage.server());
 };

@@ -1,0 +1,16 @@
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url(../../src/assets/fonts/PlusJakartaSans-Regular.ttf);
+}
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url(../../src/assets/fonts/PlusJakartaSans-SemiBold.ttf);
+}
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url(../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf);
+}
+@font-face {
+  font-family: Feather;
+  src: url(@react-native-vector-icons/feather/fonts/Feather.ttf);
+}

@@ -1,0 +1,63 @@
+import type { Tour } from '.';
+import { provider } from '../support/provider';
+import { signInAsSample } from './sample';
+
+export const tourMoney: Tour = async (app, stop) => {
+  const { t } = app;
+  const subscriber = await signInAsSample(app, 'regular');
+  const payWith = async (name: string) => {
+    await app.choose(new RegExp(`^${name}`));
+    await app.tap(t('payment.payWith', { name }));
+    await app.shows(t('payment.howTo'));
+  };
+  await stop('home-asking', t('wifi.routerState.online'));
+  await app.tap(new RegExp(`^${t('notices.title')}`));
+  await stop('notifications', t('notices.markAllRead'));
+  await app.tap(t('permission.allow'));
+  await app.back();
+  await stop('home', t('home.yourPackage'));
+
+  await app.tab('Bills');
+  await stop('bills', /Apr\w+ 2027/);
+  await app.tap(/^Jun\w 2027/);
+  await stop('bill', t('bills.period'));
+  await app.tap(/^\w+ Rp200/);
+  await stop('payment-method', t('payment.lastUsed'));
+  await payWith('GoPay');
+  await stop('payment-page', t('payment.openPage'));
+  await provider.settle(subscriber, 'failed');
+  await stop('payment-failed', t('payment.outcome.failed.title'));
+  await app.tap(t('common.retry'));
+  await payWith('BNI');
+  await provider.settle(subscriber, 'paid', 20_000);
+  await stop('payment-review', t('payment.review.wrong_amount'));
+  await app.back();
+  await app.tap(/^\w+ Rp200/);
+  await payWith('BCA');
+  await stop('payment-account', t('payment.vaNumber'));
+  await app.back();
+  await stop('bill-pending', t('payment.changeMethod'));
+  await app.tap(t('payment.continue'));
+  await provider.settle(subscriber);
+  await stop('payment-paid', t('payment.outcome.paid.title'));
+  await app.tap(t('common.done'));
+  await app.tap(t('home.menu.PaymentHistory'));
+  await stop('payment-history', t('payment.outcome.under_review.chip'));
+  await app.back();
+
+  await app.tab('Home');
+  await app.tap(t('home.menu.AddOns'));
+  await app.tap(/Rp25.000$/);
+  await payWith('BCA');
+  await provider.settle(subscriber);
+  await app.tap(t('common.done'));
+  await app.tap(t('home.menu.AddOns'));
+  await stop('add-ons', t('addOns.available'));
+  await app.back();
+  await app.tap(t('home.menu.Upgrade'));
+  await stop('upgrade', t('upgrade.payNow'));
+  await app.tap(t('upgrade.continue'));
+  await app.shows(t('payment.lastUsed'));
+  await app.back();
+  await stop('upgrade-open-order', t('payment.continue'));
+};

@@ -3,16 +3,18 @@ import { onRequest } from 'firebase-functions/https';
 import { settings } from '../../domain/settings';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { FUNCTIONS_URL } from '../addresses';
+import { payPageRoutes } from './payPage';
 import { routes, type Routes } from './routes';
 import { createStage } from './stage';
 
 const app = initializeApp();
 const stage = createStage(app);
+const allRoutes: Routes = { ...routes, ...payPageRoutes };
 
 const dev = onRequest(
   { region: settings.region, cors: true, timeoutSeconds: 1800 },
   async ({ method, path, body, query }, response) => {
-    const route = routes[`${method} ${path}` as keyof Routes];
+    const route = allRoutes[`${method} ${path}` as keyof Routes];
     if (!route) {
       response.status(404).json({ error: `There is no ${method} ${path}` });
       return;

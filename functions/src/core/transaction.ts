@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type {
   DocumentData,
   DocumentReference,
@@ -68,10 +69,27 @@ const attempt = async <T>(
   return { result, effects };
 };
 
+/**
+ * When contention aborts a query, the SDK sends it again in the dead transaction,
+ * and may take the complaint about that for a final error. It is still an abort.
+ */
+const restoreAbort = (error: Error & { code?: unknown }): never => {
+  if (
+    error.code === GrpcStatus.INVALID_ARGUMENT &&
+    /transaction.*(closed|expired)/i.test(error.message)
+  ) {
+    error.code = GrpcStatus.ABORTED;
+  }
+  throw error;
+};
+
 export const transactIn =
   (firestore: Firestore): Transact =>
   async (work, { queueOn } = {}) => {
-    const run = () => firestore.runTransaction(native => attempt(native, work));
+    const run = () =>
+      firestore.runTransaction(native =>
+        attempt(native, work).catch(restoreAbort),
+      );
     const { result, effects } = await (queueOn
       ? inTurn(queueOn.path, run)
       : run());

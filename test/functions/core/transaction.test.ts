@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { createWorld, read } from '../../support/world';
 
 const counting = async () => {
@@ -45,4 +46,21 @@ test('an effect runs after its turn, so it may queue on the same document', asyn
   const { addOne, count } = await counting();
   await addOne(async tx => tx.afterCommit(() => addOne(jest.fn())));
   expect(await count()).toBe(2);
+});
+
+test('a transaction that contention has closed runs again, and one with a bad value does not', async () => {
+  const { addOne, count } = await counting();
+  const failingOnce = (message: string) =>
+    jest
+      .fn()
+      .mockRejectedValueOnce(
+        Object.assign(new Error(message), {
+          code: GrpcStatus.INVALID_ARGUMENT,
+        }),
+      );
+  await addOne(failingOnce('Transaction is invalid or closed.'));
+  await expect(addOne(failingOnce('Transaction too big.'))).rejects.toThrow(
+    'too big',
+  );
+  expect(await count()).toBe(1);
 });

@@ -1,9 +1,6 @@
-import { inTurn } from '../../../functions/src/core/turns';
+import * as turns from '../../../functions/src/core/turns';
 import { list } from '../../support/world';
 import { otherThan, signingIn } from './signingIn';
-
-jest.mock('../../../functions/src/core/turns');
-const turns = jest.requireActual('../../../functions/src/core/turns');
 
 /** How each of that many simultaneous calls ended, sorted. */
 const atOnce = async (length: number, call: () => Promise<unknown>) => {
@@ -17,7 +14,6 @@ const atOnce = async (length: number, call: () => Promise<unknown>) => {
 };
 
 test('of 50 simultaneous guesses in one process, only 5 are judged', async () => {
-  jest.mocked(inTurn).mockImplementation(turns.inTurn);
   const { world, getCode, verify } = await signingIn();
   const wrong = otherThan(await getCode());
   expect(await atOnce(50, () => verify(wrong))).toEqual([
@@ -29,8 +25,9 @@ test('of 50 simultaneous guesses in one process, only 5 are judged', async () =>
 
 describe('in separate processes, where only the transaction stands between calls', () => {
   beforeAll(() => {
-    jest.mocked(inTurn).mockImplementation((_, work) => work());
+    jest.spyOn(turns, 'inTurn').mockImplementation((_, work) => work());
   });
+  afterAll(() => jest.restoreAllMocks());
 
   // One test, so that the three wait for Firestore's locks together.
   test('one of two right guesses gets a token, one of two requests a code, and both of two wrong guesses count', async () => {
@@ -54,6 +51,7 @@ describe('in separate processes, where only the transaction stands between calls
       ['accepted', 'resend-too-soon'],
       ['wrong-code', 'wrong-code'],
     ]);
+    expect(turns.inTurn).toHaveBeenCalled();
     expect(await asking.messages()).toHaveLength(1);
     expect(await list(wrong.world.db.signInCodes)).toMatchObject([
       { attempts: 2 },

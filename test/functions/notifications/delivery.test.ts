@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { createNotice } from '../../../functions/src/notifications/notices';
 import { runSweep } from '../../../functions/src/sweep/runSweep';
 import { read, type World } from '../../support/world';
-import { createHousehold, ISSUED, WAS_DUE } from './household';
+import { createHousehold, ISSUED, stoppedAt, WAS_DUE } from './household';
 import { crashing, interrupted } from './interrupt';
 
 const failPushesTo = ({ fakes }: World, token: string) => {
@@ -50,7 +50,7 @@ describe('retries', () => {
       Date.parse((await notice('bill_issued'))!.deliverAt!);
     while (minutesWaited.length < 7) {
       const time = await nextTry();
-      await runSweep({ ...(await world.server()), now: () => time });
+      await runSweep(stoppedAt(await world.server(), time));
       minutesWaited.push(((await nextTry()) - time) / 60_000);
     }
     expect(minutesWaited).toEqual([5, 10, 20, 40, 80, 160, 240]);

@@ -1,5 +1,6 @@
-import { createWorld } from '../../support/world';
-import { addHousehold } from './household';
+import { runSweep } from '../../../functions/src/sweep/runSweep';
+import { createWorld, wib } from '../../support/world';
+import { addHousehold, stoppedAt } from './household';
 
 // Every date is written out, so that none comes from the code under test.
 // The last three columns are for renewal day 28, whose dates cross a month's end.
@@ -106,6 +107,7 @@ test('fourteen months, day by day, give exactly the expected bills and pushes', 
     });
   }
 
+  const server = await world.server();
   const pushes = [];
   const send = jest.spyOn(world.fakes.push, 'send');
   for (const day of DAYS) {
@@ -113,11 +115,11 @@ test('fourteen months, day by day, give exactly the expected bills and pushes', 
       pushes.push({ day, ...push });
       return 'sent';
     });
-    await world.at(`${day} 08:00`);
-    await world.sweep();
+    await runSweep(stoppedAt(server, Date.parse(wib(`${day} 08:00`))));
     for (const { year, pay } of households) {
       const month = year.find(({ paid }) => paid === day);
       if (month) {
+        await world.at(`${day} 12:00`);
         await pay(month.period);
       }
     }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { TestSubscriber } from '../../../dev/sample/subscriber';
+import { dayOf } from '../../../domain/calendar';
 import type { BillStage, NotificationPrefs } from '../../../domain/records';
+import type { Server } from '../../../functions/src/core/server';
 import { createWorld, list, read, type World } from '../../support/world';
 
 /** An English-speaking subscriber with one phone, whose push token is `token`. */
@@ -66,6 +68,13 @@ export const addHousehold = async (
 /** In a world of its own, on the eve of a bill issued 15 June and due 25 June. */
 export const createHousehold = async (details?: Partial<TestSubscriber>) =>
   addHousehold(await createWorld('2027-06-14 09:00'), 'phone', details);
+
+/** The same server, with a clock that stands still. */
+export const stoppedAt = (server: Server, time: number): Server => ({
+  ...server,
+  now: () => time,
+  today: () => dayOf(time),
+});
 
 export const ISSUED = 'Your June bill is ready';
 export const DUE_SOON = 'Your June bill is due on 25 June';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { dayOf, MINUTE } from '../../../domain/calendar';
+import { MINUTE } from '../../../domain/calendar';
 import { runSweep } from '../../../functions/src/sweep/runSweep';
 import { createWorld, list, wib } from '../../support/world';
-import { addHousehold } from './household';
+import { addHousehold, stoppedAt } from './household';
 import { crashing, interrupted, MOMENTS } from './interrupt';
 
 export const SEED = 20280229;
@@ -92,9 +92,7 @@ export const play = async steps => {
     const sent = [];
     await world.setTime(time);
     const server = {
-      ...(await world.server()),
-      now: () => time,
-      today: () => dayOf(time),
+      ...stoppedAt(await world.server(), time),
       adapters: {
         payments: fakes.payments,
         push: {

@@ -46,9 +46,13 @@ const forEachGroup = async <T>(
     .orderBy(field)
     .select(field)
     .limit(PAGE_SIZE);
-  let page: Query | undefined = first;
-  while (page && sweep.hasTime()) {
-    const { docs }: QuerySnapshot = await page.get();
+  let page = sweep.hasTime() ? first.get() : undefined;
+  while (page) {
+    const { docs }: QuerySnapshot = await page;
+    // The next page loads meanwhile; if that fails, it throws in its turn.
+    page =
+      docs.length < PAGE_SIZE ? undefined : first.startAfter(docs.at(-1)).get();
+    page?.catch(() => {});
     for (const group of chunksOf(docs, GROUP_SIZE)) {
       if (!sweep.hasTime()) {
         return;
@@ -58,7 +62,6 @@ const forEachGroup = async <T>(
         sleep((group.length / recordsPerSecond) * SECOND),
       ]);
     }
-    page = docs.length < PAGE_SIZE ? undefined : first.startAfter(docs.at(-1));
   }
 };
 

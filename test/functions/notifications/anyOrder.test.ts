@@ -4,17 +4,8 @@ import { PHONES, play, scenarios, SEED } from './scenario';
 // The rules are restated here with none of the product's calendar code.
 const HOUR = 3_600_000;
 const LONGEST_RETRY_WAIT = 4 * HOUR;
-const MONTHS = [
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-];
-const PERIODS = MONTHS.map((_, index) => `2028-0${index + 2}`);
+const MONTHS = ['January', 'February', 'March', 'April'];
+const PERIODS = MONTHS.map((_, index) => `2028-0${index + 1}`);
 
 const inJakarta = time => {
   const [day, clock] = new Date(time)
@@ -168,10 +159,9 @@ test('in any mix of sweeps, crashes, payments, toggles and failures, nothing is 
     },
   );
   // The seed must really reach the cases that the rules are about.
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      ...['bill_issued', 'bill_due_soon', 'bill_due', 'tablet', 'whatsapp'],
-      ...['pending', 'paid', 'overdue', 'repeated', 'overlapping', 'crashed'],
-    ]),
-  );
+  const cases = [
+    ...['bill_issued', 'bill_due_soon', 'bill_due', 'tablet', 'whatsapp'],
+    ...['pending', 'paid', 'overdue', 'repeated', 'overlapping', 'crashed'],
+  ];
+  expect(cases.filter(each => !seen.has(each))).toEqual([]);
 }, 600_000);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MINUTE } from '../../../domain/calendar';
+import { DAY, HOUR, MINUTE } from '../../../domain/calendar';
 import { runSweep } from '../../../functions/src/sweep/runSweep';
 import { createWorld, list, wib } from '../../support/world';
 import { addHousehold, stoppedAt } from './household';
@@ -16,24 +16,14 @@ const mostly = <T>(usual: T, ...others: T[]) =>
   );
 
 const step = fc.record({
-  // Every scheduled sweep in between is skipped; now and then, for two weeks.
-  hoursLater: fc.constantFrom(
-    0.25,
-    0.25,
-    4.25,
-    8,
-    8,
-    11.75,
-    16,
-    24,
-    24,
-    48,
-    72,
-    72,
-    336,
+  // Around the days and hours that matter. Every sweep in between is skipped.
+  day: fc.oneof(
+    fc.constantFrom(0, 7, 10),
+    fc.constantFrom(0, 1, 6, 8, 9, 11, 12, 30, 65),
   ),
+  hour: fc.constantFrom(0, 7.75, 8, 8.25, 12.5, 17, 19.75, 20),
   before: fc.constantFrom('nothing', 'startPayment', 'endPayment'),
-  payment: mostly('failed', 'paid', 'paidWithLostWebhook'),
+  payment: fc.constantFrom('failed', 'failed', 'paid', 'paidWithLostWebhook'),
   toggledOff: mostly(null, 'billIssued', 'billDue', 'whatsapp'),
   failingPhone: mostly(null, ...PHONES),
   whatsApp: mostly('accepted', 'refused', 'refused', 'unknown'),
@@ -41,9 +31,14 @@ const step = fc.record({
   moment: fc.constantFrom(...MOMENTS),
 });
 
-export const scenarios = fc.noBias(
-  fc.array(step, { minLength: 16, maxLength: 20 }),
-);
+const timeOf = ({ day, hour }) =>
+  Date.parse(wib(START)) + day * DAY + hour * HOUR;
+
+export const scenarios = fc
+  .noBias(
+    fc.uniqueArray(step, { selector: timeOf, minLength: 16, maxLength: 20 }),
+  )
+  .map(steps => [...steps].sort((a, b) => timeOf(a) - timeOf(b)));
 
 /**
  * Plays the steps for one household with two phones and WhatsApp. It gives what
@@ -52,11 +47,15 @@ export const scenarios = fc.noBias(
 export const play = async steps => {
   const world = await createWorld(START);
   const { db, fakes } = world;
-  const household = await addHousehold(world, 'phone', { renewalDay: 28 });
+  // A month behind, so that two bills run together and paying one leaves the other.
+  const household = await addHousehold(world, 'phone', {
+    renewalDay: 28,
+    startDate: '2028-01-28',
+  });
   await household.addPhone('tablet');
   const payments = [];
   const diary = [];
-  let time = Date.parse(wib(START));
+  let time: number;
 
   const act = async ({ before, payment: outcome }) => {
     // Off the quarter hour, so that no expiry ties with a sweep or a later start.
@@ -83,7 +82,7 @@ export const play = async steps => {
       payments.push({
         id,
         period: owed.period,
-        expires: actsAt + 1440 * MINUTE,
+        expires: actsAt + DAY,
       });
     }
   };
@@ -130,7 +129,7 @@ export const play = async steps => {
     payments.filter(matches).map(({ period }) => period);
 
   for (const each of steps) {
-    time += each.hoursLater * 60 * MINUTE;
+    time = timeOf(each);
     await db.customers.doc(household.customerId).update({
       'notificationPrefs.billIssued': each.toggledOff !== 'billIssued',
       'notificationPrefs.billDue': each.toggledOff !== 'billDue',

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { runSweep } from '../../../functions/src/sweep/runSweep';
-import { list, read } from '../../support/world';
+import { visitDue } from '../../../functions/src/sweep/steps';
+import { createWorld, list, read } from '../../support/world';
 import { addHousehold, createHousehold, ISSUED } from './household';
 import { interrupted } from './interrupt';
 
@@ -118,4 +119,26 @@ test('a sweep stops a minute before its time limit, and the next carries on', as
     finished: true,
   });
   expect(await list(db.bills.select())).toHaveLength(410);
+});
+
+test('records that stay due are each visited once, over more than one page', async () => {
+  const server = await (await createWorld()).server();
+  const among = server.firestore.collection('stuck');
+  const batch = server.firestore.batch();
+  const ids = Array.from({ length: 2001 }, () => among.doc().id).sort();
+  ids.forEach(id => batch.set(among.doc(id), { checkOn: '2027-06-15' }));
+  await batch.commit();
+
+  const visited = [];
+  await visitDue(
+    {
+      ...server,
+      recordsPerSecond: Infinity,
+      hasTime: () => true,
+      count: id => visited.push(id),
+    },
+    { among, field: 'checkOn', upTo: '2027-06-15' },
+    async id => id,
+  );
+  expect(visited.sort()).toEqual(ids);
 });

@@ -27,9 +27,13 @@ export const createLocalPush = ({
   const collect = async (): Promise<void> => {
     const token = await storage.getItem('dev.push.registered');
     if (token && isConnected()) {
-      const sent = await devApi<ArrivedPush[]>(`/pushes?token=${token}`);
-      const fresh = sent.slice(Number(await storage.getItem('dev.push.seen')));
-      await storage.setItem('dev.push.seen', String(sent.length));
+      const sent = await devApi<(ArrivedPush & { id: string })[]>(
+        `/pushes?token=${token}`,
+      );
+      // By id and not by count: restarted emulators begin a new list.
+      const lastSeen = await storage.getItem('dev.push.seen');
+      const fresh = sent.slice(sent.findIndex(({ id }) => id === lastSeen) + 1);
+      await storage.setItem('dev.push.seen', sent.at(-1)?.id ?? '');
       fresh.filter(push => !showInTray(push)).forEach(messages.emit);
     }
   };

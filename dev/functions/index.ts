@@ -3,13 +3,14 @@ import { onRequest } from 'firebase-functions/https';
 import { settings } from '../../domain/settings';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { FUNCTIONS_URL } from '../addresses';
+import { consoleRoutes } from './consoleRoutes';
 import { payPageRoutes } from './payPage';
 import { routes, type Routes } from './routes';
 import { createStage } from './stage';
 
 const app = initializeApp();
 const stage = createStage(app);
-const allRoutes: Routes = { ...routes, ...payPageRoutes };
+const allRoutes: Routes = { ...routes, ...payPageRoutes, ...consoleRoutes };
 
 const dev = onRequest(
   { region: settings.region, cors: true, timeoutSeconds: 1800 },

@@ -59,6 +59,8 @@ export const buildPage = async (
 export const serveBuiltApp = async (onStop: OnStop): Promise<void> => {
   const { preview } = await import('vite');
   await buildPage('dev/browser', 'app.html');
+  // Built by itself, so that the app shares no chunk with the console.
+  await buildPage('dev/browser', 'index.html');
   const server = await preview({
     ...(await configFor('production')),
     build: { outDir: OUT_DIR },

@@ -27,8 +27,14 @@ const step = fc.record({
   toggledOff: mostly(null, 'billIssued', 'billDue', 'whatsapp'),
   failingPhone: mostly(null, ...PHONES),
   whatsApp: mostly('accepted', 'refused', 'refused', 'unknown'),
-  sweep: fc.constantFrom('once', 'repeated', 'overlapping', 'crashed'),
-  moment: fc.constantFrom(...MOMENTS),
+  sweep: fc.constantFrom(
+    'once',
+    'repeated',
+    'overlapping',
+    'crashed',
+    'crashed',
+  ),
+  moment: fc.constantFrom(...MOMENTS, 'sending', 'recording'),
 });
 
 const timeOf = ({ day, hour }) =>

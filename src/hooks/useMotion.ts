@@ -21,6 +21,19 @@ const FILL: Motion = {
   useNativeDriver: false,
 };
 
+export const useReducedMotion = (): boolean => {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const listener = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setReduced,
+    );
+    return () => listener.remove();
+  }, []);
+  return reduced;
+};
+
 /** Runs from 0 to 1 on each new cue. It rests at 1, and stays there if the phone asks for less motion. */
 const usePlayback = (cue: unknown, motion: Motion): Animated.Value => {
   const [progress] = useState(() => new Animated.Value(cue ? 0 : 1));

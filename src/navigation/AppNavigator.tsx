@@ -5,6 +5,7 @@ import Toasts from '../components/feedback/Toasts';
 import { useAwaitsCodeAtLaunch } from '../hooks/signIn/useCodeStep';
 import { useSignedIn } from '../hooks/useAccount';
 import { useGoLive } from '../hooks/useLaunch';
+import { useReducedMotion } from '../hooks/useMotion';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { layout } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
@@ -52,6 +53,7 @@ const AppNavigator = () => {
   useGoLive(loadLaterScreens);
   const signedIn = useSignedIn();
   const awaitsCode = useAwaitsCodeAtLaunch();
+  const animation = useReducedMotion() ? 'none' : undefined;
   const { background } = useTheme().colors;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
@@ -64,7 +66,11 @@ const AppNavigator = () => {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: layout.fill,
+          animation,
+        }}
       >
         <Stack.Group navigationKey={signedIn ? 'subscriber' : 'visitor'}>
           {Object.entries(signedIn ? subscriberScreens : visitorScreens).map(

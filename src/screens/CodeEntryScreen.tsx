@@ -9,7 +9,6 @@ import Button from '../components/controls/Button';
 import LinkButton from '../components/controls/LinkButton';
 import FailureBanner from '../components/feedback/FailureBanner';
 import Statement from '../components/feedback/Statement';
-import Row from '../components/layout/Row';
 import Screen from '../components/layout/Screen';
 import Stack from '../components/layout/Stack';
 import CodeHelp from '../components/signIn/CodeHelp';
@@ -17,13 +16,15 @@ import CodeInput from '../components/signIn/CodeInput';
 import CodeStatus from '../components/signIn/CodeStatus';
 import { useCodeEntry, type CodeStep } from '../hooks/signIn/useCodeEntry';
 import { usePendingCode } from '../hooks/signIn/useCodeStep';
-import { layout } from '../theme/metrics';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 
 const CodeEntry = ({ step }: { step: CodeStep }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const entry = useCodeEntry(step);
   const { code, locked, expired, resend, verifyFailure } = entry;
+  // Above a keyboard there is room for the boxes and their verdict, and little else.
+  const cramped = useKeyboardOpen();
   const capped =
     locked ||
     (resend.failure ?? verifyFailure)?.retryAfterSeconds !== undefined;
@@ -55,20 +56,23 @@ const CodeEntry = ({ step }: { step: CodeStep }) => {
         </>
       }
     >
-      <Statement
-        icon="message-circle"
-        tone="success"
-        title={t('code.heading')}
-        text={t('code.sentTo')}
-      >
-        <Row wrap style={layout.centered}>
-          <Text variant="label">{formatPhone(step.phone)}</Text>
-          <LinkButton
-            label={t('code.changeNumber')}
-            onPress={navigation.goBack}
-          />
-        </Row>
-      </Statement>
+      {!cramped && (
+        <Statement
+          icon="message-circle"
+          tone="success"
+          title={t('code.heading')}
+        />
+      )}
+      <Stack centered gap={0}>
+        <Text color="muted" align="center">
+          {`${t('code.sentTo')} `}
+          <Text variant="strong">{formatPhone(step.phone)}</Text>
+        </Text>
+        <LinkButton
+          label={t('code.changeNumber')}
+          onPress={navigation.goBack}
+        />
+      </Stack>
       <CodeInput
         code={code}
         onChange={entry.type}

@@ -31,6 +31,8 @@ const InstallationRequestScreen = ({
     }),
   );
   const { control, values, errors, packages, phone, failure } = form;
+  const packageError = errors.packageId && t('installation.choosePackage');
+  const dateError = errors.preferredDate && t('installation.dateMissing');
   const footer = (
     <>
       {failure?.reason === 'already-subscriber' && phone ? (
@@ -49,9 +51,8 @@ const InstallationRequestScreen = ({
       ) : (
         <FailureBanner failure={failure} />
       )}
-      {Object.keys(errors).length > 0 && (
-        <FieldError message={t('installation.incomplete')} />
-      )}
+      {/* A text field scrolls to its own error; these two cannot. */}
+      <FieldError message={packageError ?? dateError} />
       <Button
         label={t('installation.submit')}
         busy={form.busy}
@@ -86,9 +87,7 @@ const InstallationRequestScreen = ({
       />
       <PinField pin={form.pin} onChange={form.setPin} />
       <Section title={t('installation.package')}>
-        <FieldError
-          message={errors.packageId && t('installation.choosePackage')}
-        />
+        <FieldError message={packageError} />
         {packages?.length === 0 && (
           <FailureBanner
             failure={{ reason: 'unavailable' }}
@@ -114,7 +113,7 @@ const InstallationRequestScreen = ({
         {...form.dates}
         label={t('installation.preferredDate')}
         value={values.preferredDate}
-        error={errors.preferredDate && t('installation.dateMissing')}
+        error={dateError}
         onChange={day => form.choose('preferredDate', day)}
       />
     </Screen>

@@ -16,6 +16,7 @@ import Stack from '../components/layout/Stack';
 import { useInstallationReference } from '../hooks/installation/useInstallationStatus';
 import { useSignedOutReason } from '../hooks/signIn/useCodeStep';
 import { usePreferences } from '../hooks/useAccount';
+import { useNarrow } from '../hooks/useNarrow';
 import { brandColors } from '../theme/colors';
 import { GUTTER } from '../theme/metrics';
 
@@ -58,7 +59,11 @@ const WelcomeScreen = () => {
         )}
         <Fireflies />
         <Stack gap={8}>
-          <Text role="heading" variant="display" color="onNight">
+          <Text
+            role="heading"
+            variant={useNarrow() ? 'title' : 'display'}
+            color="onNight"
+          >
             {t('welcome.headline')}
           </Text>
           <Text variant="lead" color="onNightMuted">

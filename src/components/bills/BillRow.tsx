@@ -17,6 +17,7 @@ const BillRow = ({ bill }: { bill: Bill }) => {
   return (
     <RowGroup>
       <ListRow
+        wideDetail
         tile={BILL_LOOKS[billStatusOn(bill, useToday())]}
         title={format.month(bill.period)}
         subtitle={t('bills.dueOn', { date: format.day(bill.dueDate, 'short') })}

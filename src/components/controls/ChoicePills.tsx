@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useNarrow } from '../../hooks/useNarrow';
 import { layout, TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import Text from '../base/Text';
@@ -8,6 +9,7 @@ import Touchable from './Touchable';
 
 const ChoicePills = <Value extends string>(choice: ChoiceProps<Value>) => {
   const { colors } = useTheme();
+  const narrow = useNarrow();
   const chosen = { backgroundColor: colors.text, borderColor: colors.text };
   const other = { backgroundColor: colors.card, borderColor: colors.divider };
   return (
@@ -20,7 +22,12 @@ const ChoicePills = <Value extends string>(choice: ChoiceProps<Value>) => {
             role="radio"
             aria-checked={checked}
             onPress={() => choice.onChange(option)}
-            style={[layout.centered, styles.pill, checked ? chosen : other]}
+            style={[
+              layout.centered,
+              styles.pill,
+              narrow && styles.tight,
+              checked ? chosen : other,
+            ]}
           >
             <Text variant="strong" color={checked ? 'card' : 'text'}>
               {choice.nameOf(option)}
@@ -33,6 +40,7 @@ const ChoicePills = <Value extends string>(choice: ChoiceProps<Value>) => {
 };
 
 const styles = StyleSheet.create({
+  tight: { paddingHorizontal: 11 },
   pill: {
     minHeight: TOUCH_SIZE,
     minWidth: 56,

@@ -1,10 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { afterFixedPrefix } from '../../../domain/phone';
+import {
+  afterFixedPrefix,
+  formatNational,
+  parsePhone,
+} from '../../../domain/phone';
 import { useTheme } from '../../theme/ThemeContext';
 import Text from '../base/Text';
 import TextField, { type TextFieldProps } from './TextField';
 
-const PhoneField = ({ onChangeText, ...props }: TextFieldProps) => {
+const PhoneField = ({ onChangeText, onBlur, ...props }: TextFieldProps) => {
   const { colors } = useTheme();
   return (
     <TextField
@@ -12,6 +16,13 @@ const PhoneField = ({ onChangeText, ...props }: TextFieldProps) => {
       autoComplete="tel"
       placeholder="812-3456-7890"
       onChangeText={text => onChangeText?.(afterFixedPrefix(text))}
+      onBlur={event => {
+        const { e164 } = parsePhone(props.value ?? '');
+        if (e164) {
+          onChangeText?.(formatNational(e164));
+        }
+        onBlur?.(event);
+      }}
       before={
         <Text
           variant="label"

@@ -53,26 +53,26 @@ const Banner = ({
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon} size={18} color={tone} />
-      <Row wrap gap={0} style={styles.content}>
-        <Text
-          variant="strong"
-          color={tone}
-          style={[styles.message, actions.length > 1 && styles.wholeLine]}
-        >
+      <View style={layout.fill}>
+        <Text variant="strong" color={tone} style={styles.message}>
           {children}
         </Text>
-        {actions.map(({ label, onPress }) => (
-          <Touchable
-            key={label}
-            onPress={onPress}
-            style={[layout.centered, styles.control]}
-          >
-            <Text variant="strong" color={tone} style={styles.action}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable
+                key={label}
+                onPress={onPress}
+                style={[layout.centered, styles.control]}
+              >
+                <Text variant="strong" color={tone} style={styles.action}>
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        )}
+      </View>
       {onDismiss && (
         <Touchable
           aria-label={t('common.close')}
@@ -88,15 +88,18 @@ const Banner = ({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, borderRadius: CONTROL_RADIUS },
-  content: { flex: 1, columnGap: 16 },
+
   message: {
-    flexGrow: 1,
-    flexBasis: 170,
     paddingVertical: 11,
     fontSize: 13,
     lineHeight: 18,
   },
-  wholeLine: { flexBasis: '100%', paddingBottom: 0 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 20,
+    marginTop: -16,
+  },
   control: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '100%' },
   action: { fontSize: 13, textDecorationLine: 'underline' },
   dismiss: { marginHorizontal: -12 },

@@ -40,7 +40,13 @@ const Sheet = ({ visible, title, text, onClose, children }: SheetProps) => {
           />
           <ScrollView
             bounces={false}
-            style={[styles.sheet, { backgroundColor: colors.background }]}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.divider,
+              },
+            ]}
             contentContainerStyle={[
               styles.content,
               { paddingBottom: GUTTER + bottom },
@@ -65,7 +71,13 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  sheet: { flexGrow: 0, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: {
+    flexGrow: 0,
+    margin: -1,
+    borderWidth: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 24 },
 });
 

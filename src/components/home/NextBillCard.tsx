@@ -22,7 +22,7 @@ import RowGroup from '../layout/RowGroup';
 
 const useDueText = ({ dueDate }: Bill): string => {
   const { t } = useTranslation();
-  const date = useFormat().day(dueDate, 'short');
+  const date = useFormat().day(dueDate, 'short').replace(' ', '\u00a0');
   const days = daysBetween(useToday(), dueDate);
   return days === 0
     ? t('home.dueToday', { date })

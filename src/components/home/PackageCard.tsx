@@ -6,6 +6,7 @@ import type { Subscription } from '../../../domain/records';
 import { useUsageThisMonth } from '../../hooks/network/useUsage';
 import { useToday } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
+import { useNarrow } from '../../hooks/useNarrow';
 import Text from '../base/Text';
 import HeroCard from '../brand/HeroCard';
 import HeroFact from '../brand/HeroFact';
@@ -42,7 +43,11 @@ const PackageCard = ({ subscription }: { subscription: Subscription }) => {
           <Text variant="label" color="onNight">
             {name}
           </Text>
-          <Speed mbps={speedMbps} variant="display" color="onNight" />
+          <Speed
+            mbps={speedMbps}
+            variant={useNarrow() ? 'title' : 'display'}
+            color="onNight"
+          />
           <RouterChip />
         </Stack>
         <Touchable

@@ -11,10 +11,19 @@ interface Props {
 const DetailRow = ({ label, value, emphasis }: Props) => (
   <Row spread accessible style={styles.row}>
     <Text color="muted">{label}</Text>
-    <Text variant={emphasis ? 'heading' : 'strong'}>{value}</Text>
+    <Text
+      variant={emphasis ? 'heading' : 'strong'}
+      align="right"
+      style={styles.value}
+    >
+      {value}
+    </Text>
   </Row>
 );
 
-const styles = StyleSheet.create({ row: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 12 },
+  value: { marginLeft: 'auto' },
+});
 
 export default DetailRow;

@@ -36,18 +36,19 @@ const Header = ({ title, tab, action }: HeaderProps) => {
         variant="heading"
         align="center"
         maxFontSizeMultiplier={1.4}
-        style={layout.fill}
+        style={layout.grow}
       >
         {title}
       </Text>
-      <View style={styles.end}>{action}</View>
+      {action ?? <View style={styles.balance} />}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
   bar: { minHeight: TOUCH_SIZE },
-  end: { minWidth: TOUCH_SIZE },
+  // It only centres the title, so it yields to a long one.
+  balance: { width: TOUCH_SIZE, flexShrink: 100_000 },
 });
 
 export default Header;

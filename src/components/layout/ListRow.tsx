@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
+import { useNarrow } from '../../hooks/useNarrow';
 import type { ColorName } from '../../theme/colors';
 import { layout, TOUCH_SIZE } from '../../theme/metrics';
 import Icon, { type IconName } from '../base/Icon';
@@ -18,6 +19,8 @@ interface Props
   subtitleColor?: ColorName;
   /** A chip or an amount. It drops below the title when there is no room beside it. */
   detail?: ReactNode;
+  /** On a narrow screen the tile makes room for it. */
+  wideDetail?: boolean;
   /** Always at the end. A row that is pressed and has neither shows a chevron. */
   accessory?: ReactNode;
   onPress?(): void;
@@ -31,12 +34,14 @@ const ListRow = ({
   color,
   subtitleColor = 'muted',
   detail,
+  wideDetail,
   accessory,
   ...press
 }: Props) => {
+  const crowded = useNarrow() && wideDetail;
   const content = (
     <Row style={styles.row}>
-      {tile && <IconTile {...tile} />}
+      {tile && !crowded && <IconTile {...tile} />}
       {icon && <Icon name={icon} color={color} />}
       <Row spread gap={8} style={layout.fill}>
         <View style={styles.texts}>
@@ -62,7 +67,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE + 4, paddingVertical: 12 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 76 },
 });
 
 export default ListRow;

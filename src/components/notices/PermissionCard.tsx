@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../hooks/notices/usePermission';
+import { layout } from '../../theme/metrics';
 import Button from '../controls/Button';
 import LinkButton from '../controls/LinkButton';
 import Card from '../layout/Card';
@@ -28,7 +29,7 @@ const PermissionCard = ({ primary, onPostpone }: Props) => {
         title={t(`permission.${permission}.title`)}
         subtitle={t(`permission.${permission}.text`)}
       />
-      <Row wrap gap={16}>
+      <Row spread gap={16} style={layout.centered}>
         <Button
           compact
           grow

@@ -5,6 +5,7 @@ import { usePay } from '../../hooks/billing/useBills';
 import { useCancelOrder, useOpenOrders } from '../../hooks/billing/useOrders';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useRuntime';
+import { layout } from '../../theme/metrics';
 import Chip from '../base/Chip';
 import Text from '../base/Text';
 import Button from '../controls/Button';
@@ -29,10 +30,10 @@ const OpenOrder = ({ order }: { order: Order }) => {
       </Text>
       <Row spread>
         <Text variant="heading">{format.rupiah(order.amountIDR)}</Text>
-        <Chip tone="info" label={t('bills.status.pending')} />
+        <Chip tone="info" label={t('payment.outcome.pending.chip')} />
       </Row>
       <FailureBanner failure={cancel.failure} />
-      <Row wrap gap={16}>
+      <Row spread gap={16} style={layout.centered}>
         <Button
           compact
           grow

@@ -20,6 +20,7 @@ const PaymentRow = ({ payment }: { payment: Payment }) => {
   const outcome = outcomeOf(payment, usePaymentStatus(payment));
   return (
     <ListRow
+      wideDetail
       tile={methodTile(payment.methodKind, payment.methodName)}
       title={methodLabel(t, payment)}
       subtitle={`${format.wibStamp(payment.paidAt ?? payment.createdAt)}\n${

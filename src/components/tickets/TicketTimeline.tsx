@@ -50,8 +50,8 @@ const TicketTimeline = ({
                 ]}
               />
               <Text
-                variant={reached ? 'captionStrong' : 'caption'}
-                color={reached ? 'text' : 'muted'}
+                variant={at ? 'captionStrong' : 'caption'}
+                color={at ? 'text' : 'muted'}
                 maxFontSizeMultiplier={MAX_GROWTH}
               >
                 {t(`tickets.stage.${stage}`)}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { UsageSummary } from '../../hooks/network/useUsage';
 import { useFormat } from '../../hooks/useFormat';
+import { useNarrow } from '../../hooks/useNarrow';
 import { layout } from '../../theme/metrics';
 import Text from '../base/Text';
 import HeroCard from '../brand/HeroCard';
@@ -16,10 +17,11 @@ interface Props extends Pick<UsageSummary, 'quotaGB' | 'percent'> {
 const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
   const { t } = useTranslation();
   const { gigabytes } = useFormat();
+  const narrow = useNarrow();
   const align = quotaGB ? undefined : 'center';
   return (
     <HeroCard>
-      <Row wrap gap={16} style={layout.centered}>
+      <Row wrap gap={narrow ? 10 : 20} style={layout.centered}>
         {quotaGB && (
           <UsageRing
             percent={percent}
@@ -27,11 +29,15 @@ const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
             caption={t('usage.used')}
           />
         )}
-        <View accessible style={[layout.grow, layout.shrink]}>
+        <View accessible style={styles.figures}>
           <Text color="onNightMuted" align={align}>
             {t('usage.total')}
           </Text>
-          <Text variant="display" color="onNight" align={align}>
+          <Text
+            variant={narrow ? 'title' : 'display'}
+            color="onNight"
+            align={align}
+          >
             {gigabytes(totalGB)}
           </Text>
           {current && (
@@ -51,5 +57,7 @@ const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
     </HeroCard>
   );
 };
+
+const styles = StyleSheet.create({ figures: { flexGrow: 1, flexBasis: 110 } });
 
 export default UsageHero;

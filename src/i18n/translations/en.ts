@@ -121,7 +121,7 @@ const en: typeof id = {
       'There is a special space or an invisible character. Type it again without pasting.',
   },
   welcome: {
-    headline: 'Home internet, in your hand.',
+    headline: 'Home internet,\nin your hand.',
     text: 'Pay bills, manage WiFi and get help without a trip to the office.',
     signIn: 'Sign in / Activate',
     ended:
@@ -144,7 +144,7 @@ const en: typeof id = {
   code: {
     title: 'Verification',
     heading: 'Check your WhatsApp',
-    sentTo: 'We sent a 6-digit code to',
+    sentTo: 'We sent a code to',
     label: '6-digit code',
     changeNumber: 'Change number',
     verify: 'Verify',
@@ -733,7 +733,6 @@ const en: typeof id = {
     chooseDate: 'Choose a date',
     useDate: 'Use {{date}}',
     dateMissing: 'Choose a date, from tomorrow on.',
-    incomplete: 'Complete what is marked in red.',
     submit: 'Submit request',
     again: 'Make a new request',
     beHome: 'Please have someone at home.',

@@ -120,7 +120,7 @@ const id = {
       'Ada spasi khusus atau karakter tak terlihat. Ketik ulang tanpa menempel.',
   },
   welcome: {
-    headline: 'Internet rumah, dalam genggaman.',
+    headline: 'Internet rumah,\ndalam genggaman.',
     text: 'Bayar tagihan, atur WiFi, dan minta bantuan tanpa perlu ke kantor.',
     signIn: 'Masuk / Aktivasi',
     ended:
@@ -143,7 +143,7 @@ const id = {
   code: {
     title: 'Verifikasi',
     heading: 'Cek WhatsApp Anda',
-    sentTo: 'Kode 6 digit sudah dikirim ke',
+    sentTo: 'Kode dikirim ke',
     label: 'Kode 6 digit',
     changeNumber: 'Ganti nomor',
     verify: 'Verifikasi',
@@ -735,7 +735,6 @@ const id = {
     chooseDate: 'Pilih tanggal',
     useDate: 'Pilih {{date}}',
     dateMissing: 'Pilih tanggal, mulai besok.',
-    incomplete: 'Lengkapi isian yang ditandai merah.',
     submit: 'Kirim pengajuan',
     again: 'Ajukan lagi',
     beHome: 'Mohon ada yang menunggu di rumah.',

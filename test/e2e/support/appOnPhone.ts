@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { PAGE_URL } from '../../../dev/addresses';
 import type { HandsetState } from '../../../dev/browser/handset';
 import type { Language } from '../../../domain/records';
 import { createI18n } from '../../../src/i18n';
@@ -75,6 +76,34 @@ export const appOnPhone = (page: Page, language: Language = 'en') => {
       }
     },
 
+    in: (other: Language) => appOnPhone(page, other),
+
+    leaveAndReturn: async () => {
+      await app.handset({ app: 'background' });
+      await app.handset({ app: 'foreground' });
+    },
+
+    timePassesTo: async (time: string) => {
+      await provider.at(time);
+      await app.leaveAndReturn();
+    },
+
+    /** Also cuts the browser's own requests, so that Auth is offline too. */
+    restartOffline: async (network: 'airplane' | 'noInternet') => {
+      await app.handset({ network });
+      await page.route(
+        ({ origin }) => origin !== PAGE_URL,
+        route => route.abort(),
+      );
+      await app.restart();
+    },
+
+    reconnect: async () => {
+      await page.unrouteAll();
+      await app.handset({ network: 'online' });
+      await app.showsNo(/^Offline[,.]/);
+    },
+
     launch: async () => {
       await page.goto('/app.html');
       await app.choose(language.toUpperCase());
@@ -105,8 +134,40 @@ export const appOnPhone = (page: Page, language: Language = 'en') => {
       await page.waitForFunction(
         () =>
           localStorage['dev.push.registered'] &&
+          localStorage['kunang.cache']?.includes('signIns') &&
           /"syncedAt":\d/.test(localStorage['kunang.clock']),
       );
+    },
+
+    signOut: async () => {
+      await app.tab('Account');
+      await app.tap(t('account.signOut'));
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('account.signOut') })
+        .click();
+      await app.shows(t('welcome.text'));
+    },
+
+    payWith: async (name: string) => {
+      await app.choose(new RegExp(`^${name}`));
+      await app.tap(t('payment.payWith', { name }));
+      await app.shows(t('payment.howTo'));
+    },
+
+    editWifi: async (ssid: string, password: string) => {
+      await app.tab('Wifi');
+      await app.tap(t('wifi.edit'));
+      await app.field(t('wifi.name')).fill(ssid);
+      await app.field(t('wifi.password')).fill(password);
+      await app.tap(t('wifi.save'));
+    },
+
+    startTicket: async (description: string) => {
+      await app.tab('Help');
+      await app.tap(t('tickets.new'));
+      await app.choose(t('tickets.category.no_internet'));
+      await app.field(t('tickets.describe')).fill(description);
     },
 
     addPhotos: async (count: number) => {

@@ -5,11 +5,7 @@ import { signInAsSample } from './sample';
 export const tourMoney: Tour = async (app, stop) => {
   const { t } = app;
   const subscriber = await signInAsSample(app, 'regular');
-  const payWith = async (name: string) => {
-    await app.choose(new RegExp(`^${name}`));
-    await app.tap(t('payment.payWith', { name }));
-    await app.shows(t('payment.howTo'));
-  };
+  app.page.on('popup', hostedPage => hostedPage.close());
   await stop('home-asking', t('wifi.routerState.online'));
   await app.tap(new RegExp(`^${t('notices.title')}`));
   await stop('notifications', t('notices.markAllRead'));
@@ -23,17 +19,17 @@ export const tourMoney: Tour = async (app, stop) => {
   await stop('bill', t('bills.period'));
   await app.tap(/^\w+ Rp200/);
   await stop('payment-method', t('payment.lastUsed'));
-  await payWith('GoPay');
+  await app.payWith('GoPay');
   await stop('payment-page', t('payment.openPage'));
   await provider.settle(subscriber, 'failed');
   await stop('payment-failed', t('payment.outcome.failed.title'));
   await app.tap(t('common.retry'));
-  await payWith('BNI');
+  await app.payWith('BNI');
   await provider.settle(subscriber, 'paid', 20_000);
   await stop('payment-review', t('payment.review.wrong_amount'));
   await app.back();
   await app.tap(/^\w+ Rp200/);
-  await payWith('BCA');
+  await app.payWith('BCA');
   await stop('payment-account', t('payment.vaNumber'));
   await app.back();
   await stop('bill-pending', t('payment.changeMethod'));
@@ -48,7 +44,7 @@ export const tourMoney: Tour = async (app, stop) => {
   await app.tab('Home');
   await app.tap(t('home.menu.AddOns'));
   await app.tap(/Rp25.000$/);
-  await payWith('BCA');
+  await app.payWith('BCA');
   await provider.settle(subscriber);
   await app.tap(t('common.done'));
   await app.tap(t('home.menu.AddOns'));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme/colors';
 import { CONTROL_RADIUS, layout, TOUCH_SIZE } from '../../theme/metrics';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useReducedMotion } from '../../hooks/useMotion';
 import { CARD_RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import type { ToastContent } from '../../utils/toast';
@@ -34,7 +35,12 @@ const config = {
 };
 
 const Toasts = () => (
-  <Toast type="card" config={config} topOffset={useSafeAreaInsets().top + 8} />
+  <Toast
+    type="card"
+    config={config}
+    animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : 200 }}
+    topOffset={useSafeAreaInsets().top + 8}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ runCommand(async onStop => {
   await startEmulators(onStop, { watch: true });
   await Promise.all([
     devApi('/sample', {}),
-    ...['requestCode', 'verifyCode', 'api'].map(warmUp),
+    ...['requestCode', 'verifyCode', 'api', 'paymentWebhook'].map(warmUp),
   ]);
 
   await servePage(onStop);

@@ -30,7 +30,7 @@ const Clock = ({ now, clockOffset }: Pick<Overview, 'now' | 'clockOffset'>) => {
           {formatDay(day, 'en', 'shortWithYear')}, {time} WIB
         </time>
         <p className="muted">
-          {moved ? 'Moved' : 'Real time'}
+          {moved ? 'Moved clock' : 'Real time'}
           {nextSendingTime(now) > now && ' · outside sending hours'}
         </p>
       </div>

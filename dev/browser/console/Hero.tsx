@@ -4,8 +4,9 @@ import type { Overview } from '../../functions/overview';
 import Button from './parts/Button';
 import Copyable from './parts/Copyable';
 import Status from './parts/Status';
-import { typeCode, typeNumber } from './phone/typing';
+import { typeCode } from './phone/typing';
 import { usePhoneSession } from './phone/usePhone';
+import { startSignIn } from './provider';
 
 interface FrameProps {
   above: string;
@@ -89,8 +90,12 @@ const Hero = ({ overview, onFollowPhone }: Props) => {
     );
   }
 
-  const { name, phoneE164: phone } = account?.customer ?? subscribers[0] ?? {};
-  return phone ? (
+  const {
+    id: customerId,
+    name,
+    phoneE164: phone,
+  } = account?.customer ?? subscribers[0] ?? {};
+  return customerId && phone ? (
     <Frame
       above="Step 1 of 2 · sign in as"
       title={name}
@@ -99,7 +104,7 @@ const Hero = ({ overview, onFollowPhone }: Props) => {
       <Button
         className="button primary"
         icon="arrow-left"
-        onPress={() => typeNumber(phone)}
+        onPress={() => startSignIn(customerId, phone)}
       >
         Sign in on the phone
       </Button>

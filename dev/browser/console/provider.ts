@@ -4,6 +4,7 @@ import { HOUR, instant, startOfDay, type Day } from '../../../domain/calendar';
 import { devApi } from '../../devApi';
 import type { BackOfficeReply } from '../../functions/consoleRoutes';
 import { nudgeApp } from './phone/frame';
+import { typeNumber } from './phone/typing';
 import { inWords } from './words';
 
 type Actions = typeof backOfficeActions;
@@ -23,6 +24,15 @@ export const backOffice = async <Name extends keyof Actions>(
       `The server refused. ${message === reason ? inWords(reason) : message}.`,
     );
   }
+};
+
+/** Earlier codes are forgotten first, so that no wait or lock holds the new one back. */
+export const startSignIn = async (
+  customerId: string,
+  phone: string,
+): Promise<void> => {
+  await backOffice('clearSignInLock', { customerId });
+  await typeNumber(phone);
 };
 
 export const sweep = (): Promise<unknown> => devApi('/sweep', {});

@@ -1,5 +1,6 @@
 import { addDays, type Day } from '../../../../domain/calendar';
 import { formatMonth } from '../../../../domain/dateText';
+import type { BillStatus } from '../../../../domain/records';
 import { settings } from '../../../../domain/settings';
 import Button from '../parts/Button';
 import Card from '../parts/Card';
@@ -20,6 +21,17 @@ const STEPS: { name: string; icon: IconName; daysFromDue: number }[] = [
   { name: 'Due date', icon: 'calendar', daysFromDue: 0 },
   { name: 'Overdue', icon: 'alert-circle', daysFromDue: 1 },
 ];
+
+const PAY_IT = 'Start a payment on the phone, then settle it here.';
+const NO_REMINDERS = 'This bill gets no more reminders.';
+
+const WHAT_NEXT: Record<BillStatus, string> = {
+  unpaid: PAY_IT,
+  overdue: PAY_IT,
+  pending: 'Reminders are held while its payment is pending.',
+  paid: NO_REMINDERS,
+  void: NO_REMINDERS,
+};
 
 interface StepProps {
   name: string;
@@ -74,11 +86,7 @@ const BillCalendar = ({
         day={subscription.nextBillDate}
       />
     </div>
-    {(bill?.status === 'unpaid' || bill?.status === 'overdue') && (
-      <p className="muted">
-        Start a payment on the phone, then settle it here.
-      </p>
-    )}
+    {bill && <p className="muted">{WHAT_NEXT[bill.status]}</p>}
   </Card>
 );
 

@@ -7,7 +7,7 @@ import Card from '../parts/Card';
 import Status from '../parts/Status';
 import { dayAndTime } from '../words';
 
-const SHOWN = 6;
+const SHOWN = 5;
 
 const WHY: Record<NonNullable<Delivery['why']>, string> = {
   sending_hours: 'Until the sending hours',

@@ -4,7 +4,7 @@ import Button from '../parts/Button';
 import PhoneNumber from '../parts/PhoneNumber';
 import Status from '../parts/Status';
 import { typeNumber } from '../phone/typing';
-import { backOffice } from '../provider';
+import { startSignIn } from '../provider';
 
 interface Props extends Pick<Overview, 'subscribers' | 'account'> {
   onPhone: string | undefined;
@@ -15,57 +15,47 @@ const storyOf = (phone: string | null): string | undefined =>
   Object.values(samplePeople).find(person => person.phone === phone)?.story;
 
 const Subscribers = ({ subscribers, account, onPhone, onPick }: Props) => (
-  <>
-    <ul className="card rows">
-      {subscribers.map(({ id, name, phoneE164: phone, status, customerNo }) => (
-        <li key={id} className="row" aria-label={name}>
-          <input
-            id={id}
-            type="radio"
-            name="subscriber"
-            checked={id === account?.customer.id}
-            onChange={() => onPick(id)}
-          />
-          <div className="grow">
-            <div className="row wrap">
-              <label htmlFor={id} className="strong">
-                {name}
-              </label>
-              <Status of={status} />
-            </div>
-            <p className="muted">
-              {storyOf(phone) ?? `Added later, as ${customerNo}`}
-            </p>
-            {phone && <PhoneNumber phone={phone} />}
-          </div>
-          {phone && (
-            <Button disabled={id === onPhone} onPress={() => typeNumber(phone)}>
-              {id === onPhone ? 'On the phone' : 'Sign in'}
-            </Button>
-          )}
-        </li>
-      ))}
-      <li className="row stranger" aria-label="An unknown number">
+  <ul className="card rows">
+    {subscribers.map(({ id, name, phoneE164: phone, status, customerNo }) => (
+      <li key={id} className="row" aria-label={name}>
+        <input
+          id={id}
+          type="radio"
+          name="subscriber"
+          checked={id === account?.customer.id}
+          onChange={() => onPick(id)}
+        />
         <div className="grow">
-          <p className="strong">An unknown number</p>
-          <p className="muted">Not registered, and offered an installation</p>
-          <PhoneNumber phone={UNKNOWN_PHONE} />
+          <div className="row wrap">
+            <label htmlFor={id} className="strong">
+              {name}
+            </label>
+            <Status of={status} />
+          </div>
+          <p className="muted">
+            {storyOf(phone) ?? `Added later · customer ${customerNo}`}
+          </p>
+          {phone && <PhoneNumber phone={phone} />}
         </div>
-        <Button onPress={() => typeNumber(UNKNOWN_PHONE)}>Try it</Button>
+        {phone && (
+          <Button
+            disabled={id === onPhone}
+            onPress={() => startSignIn(id, phone)}
+          >
+            {id === onPhone ? 'On the phone' : 'Sign in'}
+          </Button>
+        )}
       </li>
-    </ul>
-    {account && (
-      <Button
-        className="link"
-        icon="unlock"
-        onPress={() =>
-          backOffice('clearSignInLock', { customerId: account.customer.id })
-        }
-      >
-        Clear the sign-in lock of {account.customer.name}
-      </Button>
-    )}
-  </>
+    ))}
+    <li className="row stranger" aria-label="An unknown number">
+      <div className="grow">
+        <p className="strong">An unknown number</p>
+        <p className="muted">Not registered, and offered an installation</p>
+        <PhoneNumber phone={UNKNOWN_PHONE} />
+      </div>
+      <Button onPress={() => typeNumber(UNKNOWN_PHONE)}>Try it</Button>
+    </li>
+  </ul>
 );
 
 export default Subscribers;

@@ -3,7 +3,7 @@ import { formatNational } from '../../../../domain/phone';
 import en from '../../../../src/i18n/translations/en';
 import id from '../../../../src/i18n/translations/id';
 import { frame, handset, restartApp } from './frame';
-import { SESSION_KEY } from './usePhone';
+import { readPhoneSession, SESSION_KEY } from './usePhone';
 
 type Label = (words: typeof id) => string;
 
@@ -62,10 +62,12 @@ const bringAppForward = async (): Promise<void> => {
 /** Asks for a code for this number, from whichever screen the app is on. */
 export const typeNumber = async (phone: string): Promise<void> => {
   await bringAppForward();
+  const { account, pendingCode } = readPhoneSession();
+  // An app that remembers a code would not ask for another yet.
+  if (account || pendingCode || !(find(NUMBER) ?? find(SIGN_IN))) {
+    await restartApp(() => localStorage.removeItem(SESSION_KEY));
+  }
   if (!find(NUMBER)) {
-    if (!find(SIGN_IN)) {
-      await restartApp(() => localStorage.removeItem(SESSION_KEY));
-    }
     (await control(SIGN_IN)).click();
   }
   await type(NUMBER, formatNational(phone));

@@ -27,12 +27,16 @@ export const useHandsetState = (): HandsetState | undefined =>
 export const useSavedOnPhone = (key: string): string | null =>
   useSyncExternalStore(onPhoneChange, () => localStorage.getItem(key));
 
-export const usePhoneSession = (): Partial<Session> => {
-  const saved = useSavedOnPhone(SESSION_KEY);
+export const readPhoneSession = (): Partial<Session> => {
   try {
-    return JSON.parse(saved ?? '{}').data ?? {};
+    return JSON.parse(localStorage.getItem(SESSION_KEY) ?? '{}').data ?? {};
   } catch {
     // The app, too, takes a damaged session for none.
     return {};
   }
+};
+
+export const usePhoneSession = (): Partial<Session> => {
+  useSavedOnPhone(SESSION_KEY);
+  return readPhoneSession();
 };

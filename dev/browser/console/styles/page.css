@@ -20,6 +20,7 @@ body {
   font: 14px/20px var(--regular);
   overflow-wrap: anywhere;
   text-rendering: geometricPrecision;
+  word-spacing: 0.06em;
 }
 h1 {
   font: 18px/24px var(--extrabold);
@@ -40,6 +41,7 @@ li {
 }
 
 .stage {
+  overflow: clip;
   display: grid;
   place-items: center;
   padding: 0 clamp(20px, 16vw - 185px, 180px);
@@ -51,6 +53,9 @@ li {
   height: min(844px, 100vh - 48px);
   border: 9px solid #05070b;
   border-radius: 38px;
+  /* Covers the jagged edge that clipping leaves on the screen's corners. */
+  outline: 2px solid #05070b;
+  outline-offset: -10px;
   box-shadow: 0 0 0 2px #566180, 0 24px 60px var(--scrim);
 }
 
@@ -97,7 +102,7 @@ main > .failure {
   margin-bottom: 12px;
 }
 .hero {
-  min-height: 100px;
+  min-height: 104px;
   flex: none;
   margin: 16px 20px 0;
   padding: 12px 20px;

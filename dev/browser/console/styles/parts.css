@@ -94,6 +94,8 @@ button {
   background: none;
   color: inherit;
   font: inherit;
+  text-rendering: inherit;
+  word-spacing: inherit;
   cursor: pointer;
 }
 button:enabled:active {

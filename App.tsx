@@ -4,6 +4,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import Calendar from './src/components/app/Calendar';
 import Preferences from './src/components/app/Preferences';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import { isConfigured } from './src/config/provider';
@@ -26,7 +27,9 @@ const App = ({ services }: { services: Services }) => {
               <Preferences>
                 <ErrorBoundary Fallback={RecoveryScreen}>
                   {isConfigured(services.provider) ? (
-                    <AppNavigator />
+                    <Calendar>
+                      <AppNavigator />
+                    </Calendar>
                   ) : (
                     <NotConfiguredScreen />
                   )}

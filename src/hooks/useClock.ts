@@ -1,17 +1,9 @@
 import { useEffect, useReducer } from 'react';
-import {
-  addDays,
-  dayOf,
-  MINUTE,
-  SECOND,
-  secondsUntil,
-  startOfDay,
-  type Day,
-} from '../../domain/calendar';
+import { MINUTE, SECOND, secondsUntil } from '../../domain/calendar';
 import { useAppSelector, useRuntime } from './useRuntime';
 
 /** The time, rendering again only when it passes the moment that `nextChange` names. */
-const useNowUntil = (nextChange: (now: number) => number): number => {
+export const useNowUntil = (nextChange: (now: number) => number): number => {
   const { now } = useRuntime();
   const [, tick] = useReducer((count: number) => count + 1, 0);
   // Timers stand still in the background, and know nothing of a corrected clock.
@@ -37,9 +29,6 @@ const useNowUntil = (nextChange: (now: number) => number): number => {
   }, [next, pending, now, epoch]);
   return time;
 };
-
-export const useToday = (): Day =>
-  dayOf(useNowUntil(now => startOfDay(addDays(dayOf(now), 1))));
 
 export const useHasPassed = (deadline: number): boolean =>
   useNowUntil(() => deadline) >= deadline;

@@ -1,11 +1,7 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createFormat, type Format } from '../i18n/format';
-import { useAppSelector, useRuntime } from './useRuntime';
+import { createContext } from 'react';
+import type { Format } from '../i18n/format';
+import { useProvided } from './useProvided';
 
-export const useFormat = (): Format => {
-  const { t } = useTranslation();
-  const { now } = useRuntime();
-  const language = useAppSelector(state => state.preferences.language);
-  return useMemo(() => createFormat(t, language, now), [t, language, now]);
-};
+export const FormatContext = createContext<Format | null>(null);
+
+export const useFormat = (): Format => useProvided(FormatContext);

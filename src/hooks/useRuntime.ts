@@ -1,18 +1,13 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useSelector } from 'react-redux';
 import type { Runtime } from '../services/runtime';
 import type { RootState } from '../store';
 import { selectOnline } from '../store/selectors';
+import { useProvided } from './useProvided';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
-export const useRuntime = (): Runtime => {
-  const runtime = useContext(RuntimeContext);
-  if (!runtime) {
-    throw new Error('useRuntime needs to be inside <App>');
-  }
-  return runtime;
-};
+export const useRuntime = (): Runtime => useProvided(RuntimeContext);
 
 export const useAppSelector = useSelector.withTypes<RootState>();
 

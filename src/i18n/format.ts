@@ -17,18 +17,27 @@ import {
 import { formatNumber, formatRupiah } from '../../domain/money';
 import type { Language } from '../../domain/records';
 
+type Zone = 'wib' | 'local';
+
 const phoneOffset = (at: Instant): number =>
   -new Date(at).getTimezoneOffset() * MINUTE;
+
+export const localDayOf = (time: number): Day =>
+  wallClock(instant(time), 'en', phoneOffset(instant(time))).day;
 
 /** Figures and dates in the reader's language. */
 export const createFormat = (
   t: TFunction,
   language: Language,
-  now: () => number,
+  todayIn: Record<Zone, Day>,
 ) => {
-  const describe = (at: Instant, offset = phoneOffset(at)) => {
-    const { day, time } = wallClock(at, language, offset);
-    const today = wallClock(instant(now()), language, offset).day;
+  const describe = (at: Instant, zone: Zone = 'local') => {
+    const { day, time } = wallClock(
+      at,
+      language,
+      zone === 'wib' ? WIB_OFFSET : phoneOffset(at),
+    );
+    const today = todayIn[zone];
     const sameYear = day.slice(0, 4) === today.slice(0, 4);
     return {
       when:
@@ -70,8 +79,7 @@ export const createFormat = (
       return when === 'other' ? date : t(`time.${when}`);
     },
     /** Billing times are in WIB, and say so. */
-    wibMoment: (at: Instant): string =>
-      `${momentOf(describe(at, WIB_OFFSET))} WIB`,
+    wibMoment: (at: Instant): string => `${momentOf(describe(at, 'wib'))} WIB`,
     wibStamp: (at: Instant): string => {
       const { day, time } = wallClock(at, language, WIB_OFFSET);
       return `${formatDay(day, language, 'shortWithYear')}, ${time} WIB`;

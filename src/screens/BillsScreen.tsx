@@ -36,6 +36,7 @@ const BillsScreen = () => {
       }
     >
       <PagedList
+        key={filter}
         source={bills}
         items={bills.items}
         renderItem={({ item }) => <BillRow bill={item} />}

@@ -13,7 +13,7 @@ import BuyButton from '../components/orders/BuyButton';
 import OpenOrders from '../components/orders/OpenOrders';
 import PackageOption from '../components/orders/PackageOption';
 import { useUpgrade } from '../hooks/billing/useOrders';
-import { useToday } from '../hooks/useClock';
+import { useToday } from '../hooks/useToday';
 import { useFormat } from '../hooks/useFormat';
 
 const UpgradeScreen = () => {

@@ -37,6 +37,7 @@ export const requestCode = async (
       expiresAt: after(reply.expiresInSeconds),
       resendAt: after(reply.resendInSeconds),
       lockedUntil: 0,
+      sentEarlier: false,
     });
   } catch (error) {
     const { reason, retryAfterSeconds: wait = 0 } = detailsOf(error);
@@ -46,6 +47,7 @@ export const requestCode = async (
     note({
       expiresAt: after(wait - resendSeconds + codeSeconds),
       resendAt: after(wait),
+      sentEarlier: true,
     });
   }
 };

@@ -23,6 +23,7 @@ export const session = createSlice({
         resendAt: 0,
         lockedUntil: 0,
         attemptsLeft: null,
+        sentEarlier: false,
       };
       const known =
         state.pendingCode?.phone === payload.phone ? state.pendingCode : blank;

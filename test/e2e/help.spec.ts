@@ -46,14 +46,12 @@ test('a message that arrived unacknowledged is found in the thread, not sent aga
   await chat.send('Did you get this?');
   const [message] = JSON.parse((await app.saved())['kunang.unsent']).data
     .outbox;
-  await provider.db
-    .messagesOf(chat.ticketId)
-    .add({
-      ...message,
-      sender: 'customer',
-      deliveryState: 'sent',
-      sentAt: new Date(),
-    });
+  await provider.db.messagesOf(chat.ticketId).add({
+    ...message,
+    sender: 'customer',
+    deliveryState: 'sent',
+    sentAt: new Date(),
+  });
 
   await app.restartOffline('airplane');
   await app.reconnect();
@@ -105,7 +103,7 @@ test('a long thread opens at its end and pages back to its start', async ({
       .messagesOf(ticketId)
       .add({ ...message, sentAt: new Date() });
   }
-  await app.tap(/^1 open ticket/);
+  await app.openLink(`kunang://tickets/${ticketId}`);
   await expect(app.text('Reply 35.')).toBeInViewport();
   await provider.reply(ticketId, 'The newest.');
   await expect(app.text('The newest.')).toBeInViewport();

@@ -72,6 +72,9 @@ test('the inbox counts, groups and marks notices, and knows when a bill is paid'
     requestId: 'till',
   });
   await expect(app.text(/^Paid$/)).toHaveCount(3);
+
+  await app.timePassesTo('2027-06-26 00:01');
+  await app.shows(/^Yesterday$/, 'was due on 25 June');
 });
 
 test('a toggle saves at once, says when it has not, and is disabled offline', async ({

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { billStatusOn } from '../../../domain/bills';
 import type { Bill } from '../../../domain/records';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../layout/ListRow';
 import RowGroup from '../layout/RowGroup';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { billStatusOn } from '../../../domain/bills';
 import type { Bill, BillStatus } from '../../../domain/records';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import Chip from '../base/Chip';
 import type { Look } from '../base/IconTile';
 

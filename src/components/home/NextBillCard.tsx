@@ -5,7 +5,7 @@ import { daysBetween } from '../../../domain/calendar';
 import type { Bill } from '../../../domain/records';
 import { useBills, useOwedBills, usePay } from '../../hooks/billing/useBills';
 import { useSubscription } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useRuntime';
 import { layout } from '../../theme/metrics';

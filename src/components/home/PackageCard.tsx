@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { periodAround } from '../../../domain/periods';
 import type { Subscription } from '../../../domain/records';
 import { useUsageThisMonth } from '../../hooks/network/useUsage';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useNarrow } from '../../hooks/useNarrow';
 import Text from '../base/Text';

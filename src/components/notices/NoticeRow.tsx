@@ -4,7 +4,7 @@ import { noticeText } from '../../../domain/notices/texts';
 import type { Notice, NoticeKind } from '../../../domain/records';
 import { useOpenNotice, useStatusOfBillIn } from '../../hooks/notices/useInbox';
 import { usePreferences } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import Chip from '../base/Chip';
 import type { IconTileProps } from '../base/IconTile';

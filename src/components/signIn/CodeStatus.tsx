@@ -38,7 +38,9 @@ const CodeStatus = ({ step, locked, expired, rejected }: Props) => {
     );
   }
   if (step.attemptsLeft === null) {
-    return null;
+    return (
+      step.sentEarlier && <Banner tone="info">{t('code.sentEarlier')}</Banner>
+    );
   }
   const left = t('code.attemptsLeft', { count: step.attemptsLeft });
   return (

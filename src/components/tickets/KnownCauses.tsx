@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwedBills } from '../../hooks/billing/useBills';
 import { useRouter } from '../../hooks/network/useRouter';
 import { useUsageThisMonth } from '../../hooks/network/useUsage';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useRuntime';
 import Banner from '../feedback/Banner';

@@ -20,24 +20,29 @@ const timeOf = (entry?: ChatEntry): string | undefined =>
 const keyOf = (entry: ChatEntry): string =>
   ('clientId' in entry && entry.clientId) || (entry as Ticket).id;
 
-const FOLLOW_NEW_MESSAGES = { autoscrollToTopThreshold: 120 };
+const FOLLOW_NEW_MESSAGES = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
 
-/** Drawn upside down, so that it starts at the newest and pages toward the oldest. */
+/** Starts at the newest message and pages toward the oldest. */
 const Thread = ({ ticket }: { ticket: Ticket }) => {
   const format = useFormat();
   const { entries, source } = useThread(ticket);
   const list = useRef<FlashListRef<ChatEntry>>(null);
-  const [newest] = entries;
+  const newest = entries.at(-1);
   const justWritten = newest && !timeOf(newest) && keyOf(newest);
   useEffect(() => {
     if (justWritten) {
-      list.current?.scrollToOffset({ offset: 0 });
+      list.current?.scrollToEnd({ animated: false });
     }
   }, [justWritten]);
 
   return (
     <FlashList
-      inverted
+      // Anew once the messages are there, so that it starts from the last of them.
+      key={source.state}
       ref={list}
       data={entries}
       keyExtractor={keyOf}
@@ -45,14 +50,14 @@ const Thread = ({ ticket }: { ticket: Ticket }) => {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_NEW_MESSAGES}
       contentContainerStyle={styles.content}
-      onEndReached={source.loadMore}
-      ListHeaderComponent={
+      onStartReached={source.loadMore}
+      ListFooterComponent={
         source.state === 'ready' ? undefined : (
           <Awaiting source={source} shapes={['row']} />
         )
       }
       renderItem={({ item, index }) => {
-        const [at, before] = [timeOf(item), timeOf(entries[index + 1])];
+        const [at, before] = [timeOf(item), timeOf(entries[index - 1])];
         return (
           <View style={styles.entry}>
             {at && !(before && onSameLocalDay(at, before)) && (

@@ -4,7 +4,7 @@ import { activeAddOns, isOffered } from '../../../domain/addOns';
 import type { Order } from '../../../domain/records';
 import { standingFeeds } from '../../services/feeds';
 import { useSubscription } from '../useAccount';
-import { useToday } from '../useClock';
+import { useToday } from '../useToday';
 import { useFeed } from '../useFeed';
 import { useQuery } from '../useQuery';
 import { useRequestId } from '../useRequestId';

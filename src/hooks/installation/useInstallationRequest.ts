@@ -8,7 +8,7 @@ import { formatNational, parsePhone } from '../../../domain/phone';
 import { sendInstallationRequest } from '../../services/installationRequest';
 import type { InstallationDraft } from '../../services/saved/formats';
 import { installationChanged } from '../../store/installation';
-import { useToday } from '../useClock';
+import { useToday } from '../useToday';
 import { useQuery } from '../useQuery';
 import { useRuntime } from '../useRuntime';
 import { useTask } from '../useTask';

@@ -9,7 +9,8 @@ import {
   sumUsage,
 } from '../../../domain/usage';
 import { selectSubscription } from '../../store/selectors';
-import { useHasPassed, useToday } from '../useClock';
+import { useHasPassed } from '../useClock';
+import { useToday } from '../useToday';
 import { useRecord } from '../useFeed';
 import { useAppSelector, useRuntime } from '../useRuntime';
 

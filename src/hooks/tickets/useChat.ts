@@ -13,7 +13,7 @@ import { useDraft } from './useDraft';
 /** The ticket itself is the thread's first entry. */
 export type ChatEntry = Ticket | TicketMessage | OutgoingMessage;
 
-/** Newest first. */
+/** Oldest first. */
 export const useThread = (ticket: Ticket) => {
   const feed = useMemo(() => messagesFeed(ticket.id), [ticket.id]);
   const { items, ...source } = useFeed(feed);
@@ -22,15 +22,13 @@ export const useThread = (ticket: Ticket) => {
   );
   const unsent = useAppSelector(
     state =>
-      state.unsent.outbox
-        .filter(message => message.ticketId === ticket.id)
-        .reverse(),
+      state.unsent.outbox.filter(message => message.ticketId === ticket.id),
     shallowEqual,
   );
   const entries: ChatEntry[] = [
-    ...unsent,
-    ...items,
     ...(reachesStart ? [ticket] : []),
+    ...[...items].reverse(),
+    ...unsent,
   ];
   return { entries, source };
 };

@@ -146,6 +146,8 @@ const en: typeof id = {
     heading: 'Check your WhatsApp',
     sentTo: 'We sent a code to',
     label: '6-digit code',
+    sentEarlier:
+      'A code was sent less than a minute ago. If it has been used, wait and resend.',
     changeNumber: 'Change number',
     verify: 'Verify',
     enterAll: 'Enter all six digits',

@@ -145,6 +145,8 @@ const id = {
     heading: 'Cek WhatsApp Anda',
     sentTo: 'Kode dikirim ke',
     label: 'Kode 6 digit',
+    sentEarlier:
+      'Kode sudah dikirim kurang dari semenit lalu. Jika sudah terpakai, tunggu lalu kirim ulang.',
     changeNumber: 'Ganti nomor',
     verify: 'Verifikasi',
     enterAll: 'Masukkan keenam digitnya',

@@ -24,6 +24,8 @@ const pendingCodeFormat = z.object({
   resendAt: z.number(),
   lockedUntil: z.number(),
   attemptsLeft: z.number().nullable(),
+  /** The code was asked for by another phone, which may have used it. */
+  sentEarlier: z.boolean(),
 });
 
 export const sessionFormat = z.object({

@@ -51,13 +51,11 @@ test('an effect runs after its turn, so it may queue on the same document', asyn
 test('a transaction that contention has closed runs again, and one with a bad value does not', async () => {
   const { addOne, count } = await counting();
   const failingOnce = (message: string) =>
-    jest
-      .fn()
-      .mockRejectedValueOnce(
-        Object.assign(new Error(message), {
-          code: GrpcStatus.INVALID_ARGUMENT,
-        }),
-      );
+    jest.fn().mockRejectedValueOnce(
+      Object.assign(new Error(message), {
+        code: GrpcStatus.INVALID_ARGUMENT,
+      }),
+    );
   await addOne(failingOnce('Transaction is invalid or closed.'));
   await expect(addOne(failingOnce('Transaction too big.'))).rejects.toThrow(
     'too big',

@@ -8,6 +8,7 @@ export const PORTS = {
   auth: emulators.auth.port,
   firestore: emulators.firestore.port,
   functions: emulators.functions.port,
+  hub: emulators.hub.port,
   page: 5173,
 };
 

@@ -12,8 +12,11 @@ export const limits = {
   unattachedPhotoDays: 7,
   wifiJobSeconds: 120,
   installationDaysAhead: 90,
+  startDaysAhead: 366,
   usageDaysPerCall: 5000,
   importRows: 50_000,
+  /** With JSON's escapes, this stays under the 32 MB that a function accepts. */
+  importMegabytes: 20,
   staffPageSize: 100,
   noticeKeptDays: 365,
   perSubscriber: {

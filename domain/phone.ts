@@ -9,7 +9,7 @@ export type PhoneProblem =
   | 'phone-landline'
   | 'phone-foreign';
 
-export type ParsedPhone =
+type ParsedPhone =
   | { e164: string; problem?: undefined }
   | { e164?: undefined; problem: PhoneProblem };
 

@@ -2,7 +2,7 @@ import { daysBetween, type Day } from './calendar';
 import { periodAround } from './periods';
 import type { Package } from './records';
 
-export interface UpgradeQuote {
+interface UpgradeQuote {
   packageId: string;
   amountIDR: number;
   monthlyDifferenceIDR: number;

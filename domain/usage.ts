@@ -2,14 +2,14 @@ import { activeAddOns } from './addOns';
 import { addDays, dayNumber, daysInMonth, monthOf, type Day } from './calendar';
 import type { Subscription, UsageDay } from './records';
 
-export type QuotaLevel = 0 | 80 | 100;
+type QuotaLevel = 0 | 80 | 100;
 
 const DAYS_FOR_FORECAST = 7;
 
 // Sums run in whole megabytes, so that 0.1 + 0.2 cannot tip a warning.
 const toMB = (gigabytes: number): number => Math.round(gigabytes * 1000);
 
-export interface UsageTotals {
+interface UsageTotals {
   downloadGB: number;
   uploadGB: number;
   totalGB: number;
@@ -54,7 +54,7 @@ export const quotaLevel = (
 
 const totalMB = (days: UsageDay[]): number => toMB(sumUsage(days).totalGB);
 
-export type Forecast = { lasts: true } | { lasts: false; runsOutOn: Day };
+type Forecast = { lasts: true } | { lasts: false; runsOutOn: Day };
 
 /**
  * Whether the quota lasts the month at the pace so far. Null with less than a

@@ -1,7 +1,9 @@
 import type { WifiJob } from './records';
 
+export const UNFINISHED_STATUSES: WifiJob['status'][] = ['queued', 'applying'];
+
 const isUnfinished = (job: WifiJob): boolean =>
-  job.status === 'queued' || job.status === 'applying';
+  UNFINISHED_STATUSES.includes(job.status);
 
 export const isRunning = (job: WifiJob, now: number): boolean =>
   isUnfinished(job) && now < Date.parse(job.deadline);

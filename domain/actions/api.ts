@@ -40,7 +40,6 @@ const offeredMethodSchema = paymentMethodSchema.extend({
   refusal: z.enum(['below_minimum', 'above_maximum']).nullable(),
 });
 
-export type Quote = z.infer<typeof quoteSchema>;
 export type OfferedMethod = z.infer<typeof offeredMethodSchema>;
 
 /** Everything that the app asks of the `api` callable. */

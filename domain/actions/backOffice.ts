@@ -53,12 +53,9 @@ const list = <Filter extends z.ZodRawShape, Item extends z.ZodTypeAny>(
     z.object({ items: z.array(item), next: id.nullable() }),
   );
 
-/** With JSON's escapes, this stays under the 32 MB that a function accepts. */
-const IMPORT_MEGABYTES = 20;
-
 export const IMPORT_TOO_LARGE = `A file may have ${limits.importRows.toLocaleString(
   'en',
-)} rows and ${IMPORT_MEGABYTES} MB at most. Split this one`;
+)} rows and ${limits.importMegabytes} MB at most. Split this one`;
 
 const remark = z.object({
   row: z.number(),
@@ -125,7 +122,7 @@ export const backOfficeActions = {
   ),
   importSubscribers: staff(
     exactly({
-      csv: z.string().max(IMPORT_MEGABYTES * 1_000_000, IMPORT_TOO_LARGE),
+      csv: z.string().max(limits.importMegabytes * 1_000_000, IMPORT_TOO_LARGE),
       dryRun: z.boolean(),
     }),
     importReport,
@@ -168,6 +165,7 @@ export const backOfficeActions = {
     nothing,
   ),
   changePhone: staff(exactly({ customerId: id, phone }), nothing),
+  endSignIns: staff(exactly({ customerId: id }), nothing),
   clearSignInLock: staff(exactly({ customerId: id }), nothing),
 
   listBills: list(

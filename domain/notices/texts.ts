@@ -3,7 +3,7 @@ import { formatDay, formatMonth } from '../dateText';
 import type { Language, NoticeTopic } from '../records';
 import { ticketStatusWords } from '../tickets';
 
-export interface NoticeText {
+interface NoticeText {
   title: string;
   body: string;
 }
@@ -88,7 +88,7 @@ const en: Record<Wording, string[]> = {
   ],
 };
 
-export interface NoticeWording {
+interface NoticeWording {
   /** Also the name of the WhatsApp template. */
   name: Wording;
   parameters: Record<string, string>;

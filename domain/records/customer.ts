@@ -35,7 +35,6 @@ export const signInSchema = z.object({
 });
 
 export type Language = z.infer<typeof languageSchema>;
-export type ThemeChoice = z.infer<typeof themeSchema>;
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 export type Customer = z.infer<typeof customerSchema>;
 export type SignIn = z.infer<typeof signInSchema>;

@@ -1,13 +1,7 @@
 export type { Change, NetworkTask } from './backOffice';
 export type { Bill, BillStage, BillStatus } from './bill';
 export type { AddOn, Catalogue, Package } from './catalogue';
-export type {
-  Customer,
-  Language,
-  NotificationPrefs,
-  SignIn,
-  ThemeChoice,
-} from './customer';
+export type { Customer, Language, NotificationPrefs, SignIn } from './customer';
 export type { Installation, InstallationStatus } from './installation';
 export type { Notice, NoticeKind, NoticeTopic, TopicOf } from './notice';
 export type { Order } from './order';

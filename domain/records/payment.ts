@@ -22,7 +22,7 @@ export const purposeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['upgrade', 'addon']), name: z.string() }),
 ]);
 
-export const reviewCauseSchema = z.enum([
+const reviewCauseSchema = z.enum([
   'wrong_amount',
   'already_paid',
   'bill_void',
@@ -30,7 +30,7 @@ export const reviewCauseSchema = z.enum([
   'unknown_payment',
 ]);
 
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   amount: z.number(),
   currency: z.string(),
   /** The gateway's id for this movement of money. */

@@ -11,7 +11,7 @@ import { openServer } from './core/server';
 import { endpoints } from './endpoints';
 import { receiveCallback } from './payments/webhook';
 import type { Ports } from './ports';
-import { runSweep, SWEEP_TIMEOUT_SECONDS } from './sweep/runSweep';
+import { runScheduledSweep, SWEEP_TIMEOUT_SECONDS } from './sweep/runSweep';
 import { noteCustomerMessage } from './tickets/customerMessage';
 import { servePhoto } from './tickets/servePhoto';
 
@@ -43,8 +43,10 @@ export const createFunctions = (ports: Ports, deployment: Deployment) => {
     verifyCode: callable(endpoints.verifyCode),
     // Decoding a photo is what needs the memory.
     api: callable(endpoints.api, { memory: '1GiB', concurrency: 40 }),
+    // An import holds its whole file in memory.
     backOffice: callable(endpoints.backOffice, {
       memory: '1GiB',
+      concurrency: 20,
       timeoutSeconds: 1800,
       maxInstances: 3,
     }),
@@ -66,9 +68,7 @@ export const createFunctions = (ports: Ports, deployment: Deployment) => {
         timeoutSeconds: SWEEP_TIMEOUT_SECONDS,
         maxInstances: 1,
       },
-      async () => {
-        await runSweep(await open());
-      },
+      async () => runScheduledSweep(await open()),
     ),
     ticketMessageCreated: onDocumentCreated(
       {

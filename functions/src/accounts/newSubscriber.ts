@@ -5,14 +5,9 @@ import type { Language, Package } from '../../../domain/records';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { unreadRouter } from '../wifi/routers';
-import {
-  customerNoRef,
-  freeCustomerNo,
-  phoneRef,
-  requireFree,
-} from './numbers';
+import { freeCustomerNo, numberRefsOf, requireFree } from './numbers';
 
-export interface NewSubscriber {
+interface NewSubscriber {
   id: string;
   customerNo: string;
   name: string;
@@ -41,7 +36,7 @@ export const firstBilling = ({
   ),
 });
 
-/** Only creates, so the commit fails if either number has been taken. */
+/** Only creates, so the commit fails if any of the numbers has been taken. */
 export const writeSubscriber = (
   server: Server,
   writer: Pick<Transaction, 'create'>,
@@ -49,8 +44,9 @@ export const writeSubscriber = (
 ): void => {
   const { id, customerNo, phone, plan, startDate } = subscriber;
   const { db } = server;
-  writer.create(phoneRef(server, phone), { customerId: id });
-  writer.create(customerNoRef(server, customerNo), { customerId: id });
+  for (const { ref } of numberRefsOf(server, subscriber)) {
+    writer.create(ref, { customerId: id });
+  }
   writer.create(db.customers.doc(id), {
     id,
     customerNo,
@@ -89,19 +85,14 @@ export const writeSubscriber = (
   }
 };
 
-/** Checks both numbers first, and gives a customer number where none is named. */
+/** Checks the numbers first, and gives a customer number where none is named. */
 export const enrolSubscriber = async (
   server: Server,
   tx: Transaction,
   subscriber: Omit<NewSubscriber, 'customerNo'> & { customerNo?: string },
 ): Promise<string> => {
-  await requireFree(tx, phoneRef(server, subscriber.phone), 'phone');
-  if (subscriber.customerNo) {
-    await requireFree(
-      tx,
-      customerNoRef(server, subscriber.customerNo),
-      'customerNo',
-    );
+  for (const { ref, field } of numberRefsOf(server, subscriber)) {
+    await requireFree(tx, ref, field);
   }
   const customerNo =
     subscriber.customerNo ?? (await freeCustomerNo(server, tx));

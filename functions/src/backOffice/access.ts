@@ -1,5 +1,10 @@
 import type { Customer } from '../../../domain/records';
-import { loadAccount, requireNotTerminated } from '../accounts/account';
+import {
+  loadAccount,
+  loadSubscription,
+  requireNotTerminated,
+} from '../accounts/account';
+import { linkRouter } from '../accounts/linkRouter';
 import { phoneRef, requireFree } from '../accounts/numbers';
 import { restoreService, stopService } from '../accounts/suspension';
 import type { Handler } from '../core/handlers';
@@ -48,6 +53,7 @@ export const setAccountStatus: Handler<'setAccountStatus'> = (
         nextBillDate: null,
       });
       await releaseNumber(call, tx, account.customer, null);
+      await linkRouter(call, tx, customerId, null);
     }
   });
 
@@ -63,6 +69,12 @@ export const changePhone: Handler<'changePhone'> = (
       tx.create(phoneRef(call, phone), { customerId });
       await releaseNumber(call, tx, account.customer, phone);
     }
+  });
+
+export const endSignIns: Handler<'endSignIns'> = (call, { customerId }) =>
+  transactFor(call, customerId, async tx => {
+    await loadSubscription(call, tx, customerId);
+    await endEverySignIn(call, tx, customerId);
   });
 
 export const clearSignInLock: Handler<'clearSignInLock'> = (

@@ -5,7 +5,12 @@ import { setInstallationStatus } from '../installation/progress';
 import { replyToTicket, setTicketStatus } from '../tickets/agents';
 import { recordUsage } from '../usage/recordUsage';
 import { reportRouter } from '../wifi/announcements';
-import { changePhone, clearSignInLock, setAccountStatus } from './access';
+import {
+  changePhone,
+  clearSignInLock,
+  endSignIns,
+  setAccountStatus,
+} from './access';
 import { importSubscribers } from './import/importSubscribers';
 import { lists } from './lists';
 import { recordOfficePayment, settlePaymentReview, voidBill } from './money';
@@ -21,6 +26,7 @@ export const backOfficeHandlers: Handlers<typeof backOfficeActions> = {
   getSubscriber,
   setAccountStatus,
   changePhone,
+  endSignIns,
   clearSignInLock,
   voidBill,
   recordOfficePayment,

@@ -3,7 +3,7 @@ import { rupiah } from '../../../domain/records/fields';
 import { closeBill } from '../billing/billPayable';
 import type { Handler } from '../core/handlers';
 import { stableId } from '../core/ids';
-import { found, owned, refusal } from '../core/refusal';
+import { found, invalid, owned, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { cancelPayment } from '../payments/cancel';
@@ -38,10 +38,7 @@ export const recordOfficePayment: Handler<'recordOfficePayment'> = (
   call.transact(async tx => {
     const payable = await loadPayable(call, tx, { billId });
     if (amountIDR !== payable.amountIDR) {
-      throw refusal('invalid-input', {
-        field: 'amountIDR',
-        message: `amountIDR: the bill is for ${payable.amountIDR}`,
-      });
+      throw invalid('amountIDR', `the bill is for ${payable.amountIDR}`);
     }
     const paymentId = stableId(billId, requestId);
     if (await tx.get(call.db.payments.doc(paymentId))) {

@@ -1,10 +1,7 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Handler } from '../core/handlers';
-import { refusal } from '../core/refusal';
+import { invalid } from '../core/refusal';
 import type { Transaction } from '../core/transaction';
-
-const invalid = (field: string, problem: string) =>
-  refusal('invalid-input', { field, message: `${field}: ${problem}` });
 
 const replaceAll = async <T extends { id: string }>(
   tx: Transaction,

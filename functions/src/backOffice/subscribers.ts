@@ -6,16 +6,24 @@ import {
 } from '../../../domain/calendar';
 import type { Subscription } from '../../../domain/records';
 import { loadAccount, requireNotTerminated } from '../accounts/account';
+import { linkRouter } from '../accounts/linkRouter';
 import { enrolSubscriber, firstBilling } from '../accounts/newSubscriber';
 import { customerNoRef, phoneRef, requireFree } from '../accounts/numbers';
+import { startDateProblem } from '../accounts/startDate';
 import type { Handler } from '../core/handlers';
 import { stableId } from '../core/ids';
-import { found } from '../core/refusal';
+import { found, invalid } from '../core/refusal';
 import type { Server } from '../core/server';
 import { read, type Transaction } from '../core/transaction';
 import { switchPackage } from '../orders/switchPackage';
 import { transactFor } from '../payments/transactFor';
-import { unreadRouter } from '../wifi/routers';
+
+const requireLikelyStart = ({ today }: Server, startDate: Day): void => {
+  const problem = startDateProblem(startDate, today());
+  if (problem) {
+    throw invalid('startDate', `it ${problem}`);
+  }
+};
 
 export const addSubscriber: Handler<'addSubscriber'> = (
   call,
@@ -23,6 +31,7 @@ export const addSubscriber: Handler<'addSubscriber'> = (
 ) =>
   call.transact(async tx => {
     const { db } = call;
+    requireLikelyStart(call, details.startDate);
     const customerId = stableId(details.phone, requestId);
     const customerNo =
       (await tx.get(db.customers.doc(customerId)))?.customerNo ??
@@ -34,20 +43,6 @@ export const addSubscriber: Handler<'addSubscriber'> = (
       }));
     return { customerId, customerNo };
   });
-
-const linkRouter = async (
-  { db }: Server,
-  tx: Transaction,
-  customerId: string,
-  serial: string | null,
-): Promise<void> => {
-  const ref = db.routers.doc(customerId);
-  if (serial === null) {
-    tx.delete(ref);
-  } else if ((await tx.get(ref))?.serial !== serial) {
-    tx.set(ref, unreadRouter(customerId, serial));
-  }
-};
 
 /** The next bill's date once the start or the renewal day has been corrected. */
 const nextBillDateOf = async (
@@ -97,6 +92,7 @@ export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
       startDate !== subscription.startDate ||
       renewalDay !== subscription.renewalDay
     ) {
+      requireLikelyStart(call, startDate);
       const dates = { startDate, renewalDay };
       tx.update(db.subscriptions.doc(customerId), {
         ...dates,
@@ -110,6 +106,9 @@ export const updateSubscriber: Handler<'updateSubscriber'> = (call, change) =>
       requireNotTerminated({ customer, subscription });
       const plan = found(await tx.get(db.packages.doc(packageId)), 'packageId');
       await switchPackage(call, tx, customerId, plan);
+    }
+    if (routerSerial) {
+      requireNotTerminated({ customer, subscription });
     }
     if (routerSerial !== undefined) {
       await linkRouter(call, tx, customerId, routerSerial);

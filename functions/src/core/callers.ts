@@ -40,7 +40,8 @@ export const callerOf = (
 ): Caller => ({
   claims: auth ? { ...auth.token, uid: auth.uid } : null,
   address: addressIn(rawRequest.get('x-forwarded-for')),
-  reportProgress: progress => response?.sendChunk(progress),
+  // The work goes on when its caller has hung up.
+  reportProgress: progress => response?.sendChunk(progress).catch(() => {}),
 });
 
 export interface Subscriber {

@@ -39,9 +39,10 @@ export const collectionsOf = (firestore: Firestore) => {
     firestore.collection(path) as CollectionReference<T>;
   return {
     customers: named<records.Customer>('customers'),
-    /** These two hold one document per number, which is what makes it unique. */
+    /** These three hold one document per number, which is what makes it unique. */
     phoneNumbers: named<{ customerId: string }>('phoneNumbers'),
     customerNumbers: named<{ customerId: string }>('customerNumbers'),
+    routerSerials: named<{ customerId: string }>('routerSerials'),
     subscriptions: named<records.Subscription>('subscriptions'),
     packages: named<records.Package>('packages'),
     addOns: named<records.AddOn>('addOns'),

@@ -6,7 +6,7 @@ import { identifyStaff, identifySubscriber, type Caller } from './callers';
 import { recordingChanges } from './changeLog';
 import type { Call, CallBy, HandlerOf, Handlers } from './handlers';
 import { parseInput } from './input';
-import { refusal } from './refusal';
+import { invalid, refusal } from './refusal';
 import type { Server } from './server';
 
 export type Endpoint = (
@@ -76,10 +76,7 @@ export const dispatcher = <Table extends Record<string, Action>>(
     const { action, input } = parseInput(envelope, data);
     const run = byName.get(action);
     if (!run) {
-      throw refusal('invalid-input', {
-        field: 'action',
-        message: 'action: there is none by that name',
-      });
+      throw invalid('action', 'there is none by that name');
     }
     return run(server, caller, input);
   };

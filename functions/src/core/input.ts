@@ -1,17 +1,10 @@
 import type { z } from 'zod/v3';
-import { refusal } from './refusal';
+import { invalid } from './refusal';
 
-const LONGEST_MESSAGE = 300;
 // Far beyond any action's own limits. A schema describes every fault it finds,
 // so a list of millions would use up the memory before it was refused.
 const MOST_VALUES = 200_000;
 const DEEPEST = 10;
-
-const invalid = (field: string, problem?: string) =>
-  refusal('invalid-input', {
-    field,
-    message: `${field}: ${problem}`.slice(0, LONGEST_MESSAGE),
-  });
 
 const boundedAndWellFormed = (data: unknown): unknown => {
   let values = 0;
@@ -48,5 +41,5 @@ export const parseInput = <Schema extends z.ZodTypeAny>(
     return parsed.data;
   }
   const [issue] = parsed.error.issues;
-  throw invalid(issue?.path.join('.') || 'input', issue?.message);
+  throw invalid(issue?.path.join('.') || 'input', issue?.message ?? '');
 };

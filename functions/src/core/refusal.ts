@@ -12,6 +12,14 @@ export const refusal = (
 ): HttpsError =>
   new HttpsError(reasonStatus[reason], message, { reason, ...details });
 
+const LONGEST_MESSAGE = 300;
+
+export const invalid = (field: string, problem: string): HttpsError =>
+  refusal('invalid-input', {
+    field,
+    message: `${field}: ${problem}`.slice(0, LONGEST_MESSAGE),
+  });
+
 export const found = <T>(record: T | undefined, field: string): T => {
   if (record === undefined) {
     throw refusal('not-found', { field, message: `${field}: not found` });

@@ -6,7 +6,7 @@ import type { Adapters, Ports } from '../ports';
 import { collectionsOf, type Collections } from './collections';
 import { transactIn, type Transact } from './transaction';
 
-export interface ServerSetup {
+interface ServerSetup {
   app: App;
   ports: Ports;
   secret(): string;

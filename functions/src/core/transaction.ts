@@ -27,7 +27,7 @@ export interface Transaction {
   afterCommit(effect: () => Promise<unknown>): void;
 }
 
-export interface TransactOptions {
+interface TransactOptions {
   /**
    * A document that many callers may change at once. Transactions that name it
    * take turns within one process, instead of aborting each other until their
@@ -43,6 +43,15 @@ export type Transact = <T>(
 
 export const read = async <T>(ref: Ref<T>): Promise<T | undefined> =>
   (await ref.get()).data();
+
+export const readAll = async <T>(
+  refs: Ref<T>[],
+): Promise<(T | undefined)[]> => {
+  const docs = await refs[0]?.firestore.getAll(
+    ...(refs as DocumentReference[]),
+  );
+  return docs?.map(doc => doc.data() as T | undefined) ?? [];
+};
 
 export const list = async <T>(query: Query<T>): Promise<T[]> =>
   (await query.get()).docs.map(doc => doc.data());

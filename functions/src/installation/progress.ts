@@ -2,8 +2,9 @@ import { instant } from '../../../domain/calendar';
 import { formatDay } from '../../../domain/dateText';
 import type { Installation } from '../../../domain/records';
 import { enrolSubscriber } from '../accounts/newSubscriber';
+import { routerSerialRef } from '../accounts/numbers';
 import type { Handler } from '../core/handlers';
-import { found, refusal } from '../core/refusal';
+import { found, invalid, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { sendWhatsApp } from '../notifications/whatsApp';
@@ -46,14 +47,14 @@ const detailsAfter = (
 
 /** The same status with another date, reason or router is not a retry. */
 const isRepeat = async (
-  { db }: Server,
+  server: Server,
   tx: Transaction,
   stored: Installation & { customerId: string | null },
   change: Change,
 ): Promise<boolean> => {
   if (change.status === 'installed' && stored.customerId) {
-    const router = await tx.get(db.routers.doc(stored.customerId));
-    return router?.serial === change.routerSerial;
+    const holder = await tx.get(routerSerialRef(server, change.routerSerial));
+    return holder?.customerId === stored.customerId;
   }
   const { visitDate, rejectionReason } = detailsAfter(stored, change);
   return (
@@ -62,6 +63,10 @@ const isRepeat = async (
     stored.rejectionReason === rejectionReason
   );
 };
+
+/** WhatsApp refuses a line break or a run of spaces, and the template ends the sentence. */
+const asClause = (text: string): string =>
+  text.replace(/\s+/g, ' ').replace(/(?<=.)[ .,;!?]+$/, '');
 
 export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
   call,
@@ -81,10 +86,7 @@ export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
       });
     }
     if (status === 'scheduled' && change.visitDate < call.today()) {
-      throw refusal('invalid-input', {
-        field: 'visitDate',
-        message: 'visitDate: that day has passed',
-      });
+      throw invalid('visitDate', 'that day has passed');
     }
     const next = {
       ...stored,
@@ -107,8 +109,7 @@ export const setInstallationStatus: Handler<'setInstallationStatus'> = async (
     (await sendWhatsApp(call, phoneE164, `installation_${status}`, language, {
       reference,
       visitDate: visitDate ? formatDay(visitDate, language, 'weekday') : '',
-      // WhatsApp refuses a parameter with a line break or a run of spaces.
-      reason: rejectionReason?.replace(/\s+/g, ' ') ?? '',
+      reason: asClause(rejectionReason ?? ''),
     }));
   return { customerId, told: outcome === 'accepted' };
 };

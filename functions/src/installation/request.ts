@@ -5,7 +5,7 @@ import { phoneRef } from '../accounts/numbers';
 import type { Handler } from '../core/handlers';
 import { keyedHash, readableCode, stableId } from '../core/ids';
 import { spend, type Rate } from '../core/rateLimit';
-import { found, refusal } from '../core/refusal';
+import { found, invalid, refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { list, read } from '../core/transaction';
 
@@ -51,10 +51,7 @@ export const requestInstallation: Handler<'requestInstallation'> = async (
 
   const { min, max } = preferredDateRange(call.today());
   if (form.preferredDate < min || form.preferredDate > max) {
-    throw refusal('invalid-input', {
-      field: 'preferredDate',
-      message: `preferredDate: choose a day from ${min} to ${max}`,
-    });
+    throw invalid('preferredDate', `choose a day from ${min} to ${max}`);
   }
   const plan = found(await read(db.packages.doc(form.packageId)), 'packageId');
   // Counted first, as the next refusal tells whether a number is registered.

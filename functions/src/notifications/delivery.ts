@@ -8,7 +8,7 @@ export type DropCause =
   | 'toggle_off'
   | 'no_phone';
 
-export type PhoneResult = 'sent' | 'dead' | 'failed';
+type PhoneResult = 'sent' | 'dead' | 'failed';
 
 /** How far a notice's push and WhatsApp message have got. */
 export interface Delivery {

@@ -1,7 +1,7 @@
 import { instant } from '../../../domain/calendar';
 import type { Handler } from '../core/handlers';
 import { stableId } from '../core/ids';
-import { refusal } from '../core/refusal';
+import { requireSignIn } from '../signIn/signIns';
 
 /** A replaced token can outlive its successor's arrival; past this it goes. */
 const TOKENS_PER_SIGN_IN = 3;
@@ -11,10 +11,7 @@ export const registerDevice: Handler<'registerDevice'> = (
   { token, platform },
 ) =>
   transact(async tx => {
-    // Read again under lock, or a token could outlive a sign-in that just ended.
-    if (!(await tx.get(db.signIns.doc(signInId)))) {
-      throw refusal('sign-in-ended');
-    }
+    await requireSignIn({ db, signInId }, tx);
     // The id comes from the token alone, so the last to register it owns it.
     const id = stableId(token);
     (await tx.list(db.deviceTokens.where('signInId', '==', signInId)))

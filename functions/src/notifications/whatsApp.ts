@@ -42,12 +42,12 @@ const templates = {
     en: `Your ${brand} installation {reference} is complete. Sign in to the ${brand} app with this WhatsApp number.`,
   },
   installation_rejected: {
-    id: `Maaf, pengajuan ${brand} {reference} belum dapat kami penuhi. Alasan: {reason} Hubungi kami jika ada pertanyaan.`,
-    en: `We are sorry that we cannot fulfil your ${brand} request {reference}. Reason: {reason} Contact us with any questions.`,
+    id: `Maaf, pengajuan ${brand} {reference} belum dapat kami penuhi. Alasan: {reason}. Hubungi kami jika ada pertanyaan.`,
+    en: `We are sorry that we cannot fulfil your ${brand} request {reference}. Reason: {reason}. Contact us with any questions.`,
   },
 } satisfies Record<string, Record<Language, string>>;
 
-export type WhatsAppTemplate = keyof typeof templates;
+type WhatsAppTemplate = keyof typeof templates;
 
 export const WHATSAPP_TEMPLATES = Object.keys(templates) as WhatsAppTemplate[];
 

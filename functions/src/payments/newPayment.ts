@@ -2,7 +2,7 @@ import { instant } from '../../../domain/calendar';
 import type { Payment } from '../../../domain/records';
 import { readableCode } from '../core/ids';
 
-type PaidFor = Pick<
+export type PaidFor = Pick<
   Payment,
   'customerId' | 'billId' | 'orderId' | 'purpose' | 'amountIDR'
 >;

@@ -1,18 +1,15 @@
 import type { BillOrOrder } from '../../../domain/actions/api';
 import type { Reason } from '../../../domain/reasons';
-import type { Payment, ReviewCause } from '../../../domain/records';
+import type { ReviewCause } from '../../../domain/records';
 import { billPayable } from '../billing/billPayable';
 import { found } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { orderPayable } from '../orders/orderPayable';
+import type { PaidFor } from './newPayment';
 
 /** A bill or an order, as seen by a payment within one transaction. */
-export interface Payable
-  extends Pick<
-    Payment,
-    'customerId' | 'billId' | 'orderId' | 'purpose' | 'amountIDR'
-  > {
+export interface Payable extends PaidFor {
   livePaymentId: string | null;
   /** No payment for it may stay open past this time. */
   notAfter: number | null;

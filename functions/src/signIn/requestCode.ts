@@ -18,7 +18,7 @@ import {
 
 const { codeSeconds, resendSeconds } = settings.signIn;
 
-export const newCode = (): string =>
+const newCode = (): string =>
   String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
 export const requestCode: Handler<'requestCode'> = async (

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { instant } from '../../../domain/calendar';
 import type { SignIn } from '../../../domain/records';
 import { settings } from '../../../domain/settings';
-import type { Handler } from '../core/handlers';
+import type { Handler, SubscriberCall } from '../core/handlers';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
@@ -59,13 +59,22 @@ export const openSignIn = async (
   return id;
 };
 
+/** Reads it again under lock, since it may have ended after the call was admitted. */
+export const requireSignIn = async (
+  { db, signInId }: Pick<SubscriberCall, 'db' | 'signInId'>,
+  tx: Transaction,
+): Promise<void> => {
+  if (!(await tx.get(db.signIns.doc(signInId)))) {
+    throw refusal('sign-in-ended');
+  }
+};
+
 export const checkSignIn: Handler<'checkSignIn'> = call =>
   call.transact(async tx => {
-    const signIn = call.db.signIns.doc(call.signInId);
-    if (!(await tx.get(signIn))) {
-      throw refusal('sign-in-ended');
-    }
-    tx.update(signIn, { lastSeenAt: instant(call.now()) });
+    await requireSignIn(call, tx);
+    tx.update(call.db.signIns.doc(call.signInId), {
+      lastSeenAt: instant(call.now()),
+    });
   });
 
 export const endSignIn: Handler<'endSignIn'> = (call, { signInId }) =>

@@ -42,7 +42,7 @@ const STEPS: [step: SweepStep, stopBy: number][] = [
   [deliverNotices, 1],
 ];
 
-export interface SweepReport {
+interface SweepReport {
   counts: Record<string, number>;
   /** False when time ran out; the next run carries on. */
   finished: boolean;
@@ -71,6 +71,11 @@ export const runSweep = async (
       logger.error(`The sweep's step ${step.name} failed`, error);
     }
   }
-  logger.info('Sweep', { ...report.counts, finished: report.finished });
   return report;
+};
+
+/** Nobody waits for a scheduled run, so its report goes to the log. */
+export const runScheduledSweep = async (server: Server): Promise<void> => {
+  const { counts, finished } = await runSweep(server);
+  logger.info('Sweep', { ...counts, finished });
 };

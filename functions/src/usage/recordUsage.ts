@@ -9,7 +9,7 @@ import { chunksOf } from '../core/chunks';
 import type { Handler } from '../core/handlers';
 import { found } from '../core/refusal';
 import type { Server } from '../core/server';
-import type { Transaction } from '../core/transaction';
+import { readAll, type Transaction } from '../core/transaction';
 import { createNotice } from '../notifications/notices';
 
 const MONTHS_PER_TRANSACTION = 100;
@@ -22,14 +22,12 @@ interface Report {
 }
 
 const readSubscriptions = async (
-  { firestore, db }: Server,
+  { db }: Server,
   customerIds: string[],
 ): Promise<Map<string, Subscription | undefined>> => {
-  const refs = [...new Set(customerIds)].map(id => db.subscriptions.doc(id));
-  const docs = refs.length ? await firestore.getAll(...refs) : [];
-  return new Map(
-    docs.map(doc => [doc.id, doc.data() as Subscription | undefined]),
-  );
+  const ids = [...new Set(customerIds)];
+  const subscriptions = await readAll(ids.map(id => db.subscriptions.doc(id)));
+  return new Map(ids.map((id, index) => [id, subscriptions[index]]));
 };
 
 const mergeReport = (

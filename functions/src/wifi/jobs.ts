@@ -1,7 +1,11 @@
 import { HOUR, instant, SECOND } from '../../../domain/calendar';
 import { limits } from '../../../domain/limits';
 import type { WifiJob } from '../../../domain/records';
-import { isRunning, jobAsOf } from '../../../domain/wifiJobs';
+import {
+  isRunning,
+  jobAsOf,
+  UNFINISHED_STATUSES,
+} from '../../../domain/wifiJobs';
 import { askAdapter, requireAdapter } from '../core/askAdapter';
 import type { Handler, SubscriberCall } from '../core/handlers';
 import { stableId } from '../core/ids';
@@ -134,7 +138,7 @@ export const failLateJobs: SweepStep = sweep =>
   changeDue(
     sweep,
     {
-      among: sweep.db.wifiJobs.where('status', 'in', ['queued', 'applying']),
+      among: sweep.db.wifiJobs.where('status', 'in', UNFINISHED_STATUSES),
       field: 'deadline',
       upTo: instant(sweep.now()),
     },

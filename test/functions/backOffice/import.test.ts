@@ -1,15 +1,9 @@
 import { importSubscribers } from '../../../functions/src/backOffice/import/importSubscribers';
 import { list, refusalOf, type World } from '../../support/world';
-import { codeSentTo, HEADER, openOffice } from './office';
+import { codeSentTo, HEADER, manyRows, openOffice } from './office';
 
 const SITI = '1001,Siti Rahayu,081234567801,pijar,2024-03-20,,ZTEG0001';
 const BUDI = '1002,Budi Santoso,081234567802,Kunang Terang,2023-08-31,,';
-
-const manyRows = (count: number) =>
-  Array.from(
-    { length: count },
-    (_, index) => `N${index},Nama,0813${10_000_000 + index},pijar,2024-03-05`,
-  );
 
 /** The handler itself, so that a test can watch or disturb it midway. */
 const importWith = async (world: World, rows: string[], overrides: object) =>
@@ -192,13 +186,13 @@ test('an interrupted import can be run again, and reports its progress', async (
     'Interrupted',
   );
   expect(reportProgress.mock.calls.flat()).toEqual([
-    { step: 'checking', done: 100, total: 110 },
+    { step: 'checking', done: 80, total: 110 },
     { step: 'checking', done: 110, total: 110 },
-    { step: 'adding', done: 100, total: 110 },
+    { step: 'adding', done: 80, total: 110 },
   ]);
   expect(await office.importRows(rows)).toMatchObject({
-    added: 10,
-    unchanged: 100,
+    added: 30,
+    unchanged: 80,
     differences: [],
   });
   expect(await office.subscriberCount()).toBe(110);

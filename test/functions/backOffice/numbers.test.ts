@@ -156,3 +156,25 @@ test('clearing a lock lets the subscriber sign in at once', async () => {
     activated: true,
   });
 });
+
+test('ending the sign-ins shuts out a lost phone and nobody else, and the number signs in again', async () => {
+  const office = await openOffice();
+  const { customerId, api } = await office.subscriber({ phone: PHONE });
+  const neighbour = await office.subscriber();
+  await api('registerDevice', { token: 'lost', platform: 'android' });
+
+  await office.backOffice('endSignIns', { customerId });
+
+  expect(await refusalOf(api('checkSignIn'))).toEqual({
+    reason: 'sign-in-ended',
+  });
+  expect(await list(office.db.deviceTokens)).toEqual([]);
+  expect(await neighbour.api('checkSignIn')).toEqual({});
+  const code = await codeSentTo(office, PHONE);
+  expect(
+    await office.call('verifyCode', { phone: PHONE, code }),
+  ).toHaveProperty('token');
+  expect(
+    await refusalOf(office.backOffice('endSignIns', { customerId: 'nobody' })),
+  ).toEqual({ reason: 'not-found', field: 'customerId' });
+});

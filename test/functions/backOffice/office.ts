@@ -5,6 +5,12 @@ import { createWorld, newPhone, type World } from '../../support/world';
 export const HEADER =
   'customerNo,name,phone,package,startDate,renewalDay,routerSerial';
 
+export const manyRows = (count: number) =>
+  Array.from(
+    { length: count },
+    (_, index) => `N${index},Nama,0813${10_000_000 + index},pijar,2024-03-05`,
+  );
+
 /** A provider with a catalogue and no subscribers, on 15 June 2027. */
 export const openOffice = async () => {
   const world = await createWorld('2027-06-15 09:00');

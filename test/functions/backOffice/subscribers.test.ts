@@ -33,6 +33,20 @@ test('a retried addSubscriber adds nobody twice', async () => {
   expect(await office.subscriberCount()).toBe(1);
 });
 
+test('a start more than a year ahead, or before 1990, is taken for a typo', async () => {
+  const office = await openOffice();
+  const { customerId } = await office.add({ startDate: '2028-06-15' });
+  const refused = { reason: 'invalid-input', field: 'startDate' };
+  for (const startDate of ['2028-06-16', '1989-12-31']) {
+    expect(await refusalOf(office.add({ startDate }))).toEqual(refused);
+    expect(
+      await refusalOf(
+        office.backOffice('updateSubscriber', { customerId, startDate }),
+      ),
+    ).toEqual(refused);
+  }
+});
+
 describe('a correction', () => {
   const start = async (details: object = {}) => {
     const office = await openOffice();
@@ -95,7 +109,7 @@ describe('a correction', () => {
   });
 
   test.each([
-    ['2072-06-20', { startDate: '2027-06-20' }, '2027-06-20'],
+    ['2028-05-20', { startDate: '2027-06-20' }, '2027-06-20'],
     ['2027-06-20', { startDate: '2027-08-20' }, '2027-08-20'],
     ['2024-03-25', { renewalDay: 5 }, '2027-07-05'],
     ['2024-03-05', { renewalDay: 25 }, '2027-06-25'],

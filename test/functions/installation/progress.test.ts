@@ -66,6 +66,18 @@ test.concurrent(
   },
 );
 
+test.concurrent.each([
+  ['id', 'Tiang penuh', 'Alasan: Tiang penuh. Hubungi kami'],
+  ['en', 'The pole is full.', 'Reason: The pole is full. Contact us'],
+])(
+  'in %s, the reason "%s" ends with one full stop',
+  async (language, reason, text) => {
+    const { set, told } = await applicant({ language });
+    await set('rejected', { reason });
+    expect((await told())[0].text).toContain(text);
+  },
+);
+
 test.concurrent('a rejection can be corrected, or taken back', async () => {
   const { set, seen } = await applicant();
   await set('rejected', { reason: 'Salah ketik' });

@@ -1,5 +1,8 @@
 import * as logger from 'firebase-functions/logger';
-import { runSweep } from '../../../functions/src/sweep/runSweep';
+import {
+  runScheduledSweep,
+  runSweep,
+} from '../../../functions/src/sweep/runSweep';
 import { visitDue } from '../../../functions/src/sweep/steps';
 import { createWorld, list, read } from '../../support/world';
 import { addHousehold, createHousehold, ISSUED } from './household';
@@ -10,9 +13,17 @@ const errorsLogged = () =>
 
 afterEach(() => jest.restoreAllMocks());
 
-test('each sweep logs one line of counts', async () => {
-  const { sweepAt } = await createHousehold();
-  await sweepAt('2027-06-15 09:00', '2027-06-15 09:15', '2027-06-26 09:00');
+test('each scheduled sweep, and no other, logs one line of counts', async () => {
+  const { world } = await createHousehold();
+  for (const time of [
+    '2027-06-15 09:00',
+    '2027-06-15 09:15',
+    '2027-06-26 09:00',
+  ]) {
+    await world.at(time);
+    await runScheduledSweep(await world.server());
+  }
+  await world.sweep();
   expect(jest.mocked(logger.info).mock.calls).toEqual([
     ['Sweep', { billsIssued: 1, notices_sent: 1, finished: true }],
     ['Sweep', { finished: true }],

@@ -21,3 +21,7 @@ test.each(Object.entries(release))(
     expect(endpoint.timeoutSeconds).toBeLessThanOrEqual(longest);
   },
 );
+
+test('few staff calls share an instance, since each may hold a whole file', () => {
+  expect(release.backOffice.__endpoint.concurrency).toBe(20);
+});

@@ -4,8 +4,8 @@ import { SECOND } from '../../../../domain/calendar';
 import type { Caller } from '../../core/callers';
 import { chunksOf } from '../../core/chunks';
 
-/** Five documents a row make 500 writes a commit. */
-const ROWS_PER_BATCH = 100;
+/** Six documents a row stay under 500 writes a commit. */
+const ROWS_PER_BATCH = 80;
 
 /**
  * Firestore's limit of operations for a new collection, and of writes where an
@@ -13,16 +13,16 @@ const ROWS_PER_BATCH = 100;
  */
 const ROWS_PER_SECOND = 500;
 
-/** Takes at least as long as that rate gives this many rows. */
+/** Takes at least as long as that rate gives the rows which the work read or wrote. */
 export const paced = async <T>(
-  rows: unknown[],
   work: Promise<T>,
+  rowsTouched: (result: T) => unknown[],
 ): Promise<T> => {
-  await Promise.allSettled([
-    work,
-    sleep((rows.length / ROWS_PER_SECOND) * SECOND),
-  ]);
-  return work;
+  const startedAt = performance.now();
+  const result = await work;
+  const allowed = (rowsTouched(result).length / ROWS_PER_SECOND) * SECOND;
+  await sleep(Math.max(0, startedAt + allowed - performance.now()));
+  return result;
 };
 
 /** Works through the rows one batch at a time, and reports how far it is. */

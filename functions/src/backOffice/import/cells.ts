@@ -4,7 +4,7 @@ import {
   routerSerial,
 } from '../../../../domain/actions/backOffice';
 import { personName } from '../../../../domain/actions/inputs';
-import { addDays, type Day } from '../../../../domain/calendar';
+import type { Day } from '../../../../domain/calendar';
 import { limits } from '../../../../domain/limits';
 import { LAST_RENEWAL_DAY } from '../../../../domain/periods';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../../../../domain/phone';
 import type { Package } from '../../../../domain/records';
 import { renewalDaySchema } from '../../../../domain/records/subscription';
+import { startDateProblem } from '../../accounts/startDate';
 import { readDate } from './dates';
 import { clipped, type Reading } from './remarks';
 import { isUndecodable, NOT_UTF8 } from './sheet';
@@ -109,22 +110,15 @@ const packageReader = (packages: Package[]): Reader<Package> => {
   };
 };
 
-const EARLIEST_START = '1990-01-01';
-const DAYS_AHEAD = 366;
-
-/** A mistyped year in the future would leave the subscriber unbilled until then. */
-const startDateReader = (today: Day): Reader<Day> => {
-  const latest = addDays(today, DAYS_AHEAD);
-  return cell => {
+const startDateReader =
+  (today: Day): Reader<Day> =>
+  cell => {
     const reading = readDate(cell);
-    const { value } = reading;
-    return value && (value < EARLIEST_START || value > latest)
-      ? {
-          problem: `reads as ${value}, which is not between ${EARLIEST_START} and ${latest}`,
-        }
+    const problem = reading.value && startDateProblem(reading.value, today);
+    return problem
+      ? { problem: `reads as ${reading.value}, which ${problem}` }
       : reading;
   };
-};
 
 const readCustomerNo = bySchema(
   customerNo,

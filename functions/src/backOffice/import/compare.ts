@@ -1,9 +1,20 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Account } from '../../accounts/account';
-import { customerNoRef, phoneRef } from '../../accounts/numbers';
+import {
+  customerNoRef,
+  numberRefsOf,
+  type NumberRef,
+} from '../../accounts/numbers';
 import type { Server } from '../../core/server';
+import { readAll } from '../../core/transaction';
+import { paced } from './batches';
 import type { Field } from './columns';
 import type { Entry } from './entries';
+import {
+  hasMoreSubscribersThan,
+  readEveryHolder,
+  readHolders,
+  type Holders,
+} from './registry';
 import { quoted } from './remarks';
 
 export interface Verdict {
@@ -12,6 +23,8 @@ export interface Verdict {
   /** A registered subscriber's differences, or why the entry is refused. */
   notes: [field: Field, message: string][];
 }
+
+const TAKEN = 'already belongs to a subscriber with another customer number';
 
 const differencesOf = (
   entry: Entry,
@@ -47,30 +60,31 @@ const differencesOf = (
 };
 
 /** The customer number says who a row is. Reads each collection once per entry at most. */
-export const compareWithRegistry = async (
+const compare = async (
   server: Server,
   entries: Entry[],
+  holdersOf: (refs: NumberRef[]) => Promise<Holders>,
 ): Promise<Verdict[]> => {
-  const { db, firestore } = server;
-  const readAll = async <T>(refs: DocumentReference<T>[]) =>
-    (refs.length > 0
-      ? await firestore.getAll(...(refs as DocumentReference[]))
-      : []
-    ).map(doc => doc.data() as T | undefined);
-
-  const [numberHolders, phoneHolders] = await Promise.all([
-    readAll(entries.map(({ customerNo }) => customerNoRef(server, customerNo))),
-    readAll(entries.map(({ phone }) => phoneRef(server, phone))),
-  ]);
-  const ids = numberHolders.flatMap(holder => holder?.customerId ?? []);
+  const { db } = server;
+  const rows = entries.map(entry => ({
+    entry,
+    numbers: numberRefsOf(server, entry),
+  }));
+  const holders = await holdersOf(
+    rows.flatMap(({ numbers }) => numbers.map(({ ref }) => ref)),
+  );
+  const idsByRow = entries.map(({ customerNo }) =>
+    holders.get(customerNoRef(server, customerNo).path),
+  );
+  const ids = idsByRow.flatMap(id => id ?? []);
   const [customers, subscriptions, routers] = await Promise.all([
     readAll(ids.map(id => db.customers.doc(id))),
     readAll(ids.map(id => db.subscriptions.doc(id))),
     readAll(ids.map(id => db.routers.doc(id))),
   ]);
 
-  return entries.map((entry, index): Verdict => {
-    const place = ids.indexOf(numberHolders[index]?.customerId ?? '');
+  return rows.map(({ entry, numbers }, index): Verdict => {
+    const place = ids.indexOf(idsByRow[index] ?? '');
     const [customer, subscription] = [customers[place], subscriptions[place]];
     if (customer && subscription) {
       const notes = differencesOf(
@@ -80,14 +94,36 @@ export const compareWithRegistry = async (
       );
       return { entry, standing: 'registered', notes };
     }
-    if (phoneHolders[index]) {
-      const message = `${quoted(
-        entry.phone,
-      )} already belongs to a subscriber with another customer number`;
-      return { entry, standing: 'refused', notes: [['phone', message]] };
-    }
-    return { entry, standing: 'new', notes: [] };
+    const notes: Verdict['notes'] = numbers
+      .filter(({ ref }) => holders.get(ref.path))
+      .map(({ field, value }) => [field, `${quoted(value)} ${TAKEN}`]);
+    return { entry, standing: notes.length > 0 ? 'refused' : 'new', notes };
   });
+};
+
+export const compareRowByRow = (
+  server: Server,
+  entries: Entry[],
+): Promise<Verdict[]> =>
+  paced(compare(server, entries, readHolders), () => entries);
+
+/**
+ * A small registry's numbers are read whole, and then only the accounts that the
+ * file names. That is two rounds a subscriber, so it pays up to half the rows.
+ */
+export const cheapestComparison = async (
+  server: Server,
+  rowCount: number,
+): Promise<(batch: Entry[]) => Promise<Verdict[]>> => {
+  if (await hasMoreSubscribersThan(server, Math.floor(rowCount / 2))) {
+    return batch => compareRowByRow(server, batch);
+  }
+  const holders = await readEveryHolder(server);
+  return batch =>
+    paced(
+      compare(server, batch, async () => holders),
+      verdicts => verdicts.filter(({ standing }) => standing === 'registered'),
+    );
 };
 
 export const newEntries = (verdicts: Verdict[]): Entry[] =>

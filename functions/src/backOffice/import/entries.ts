@@ -1,6 +1,7 @@
 import type { Remark } from '../../../../domain/actions/backOffice';
 import type { Day } from '../../../../domain/calendar';
 import type { Package } from '../../../../domain/records';
+import { UNIQUE_FIELDS } from '../../accounts/numbers';
 import {
   cellReaders,
   damageOf,
@@ -15,9 +16,6 @@ import { headingOf, type Sheet, type SheetRow } from './sheet';
 /** One subscriber, as a sound row describes them. */
 export type Entry = { row: number } & Partial<CellValues> &
   Omit<CellValues, 'renewalDay' | 'routerSerial'>;
-
-/** A shared serial would let one subscriber change another's WiFi. */
-const UNIQUE_FIELDS = ['customerNo', 'phone', 'routerSerial'] as const;
 
 /** Why the row's cells cannot be trusted to stand under their headings. */
 const shapeProblem = (

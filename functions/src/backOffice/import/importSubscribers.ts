@@ -5,17 +5,18 @@ import type { Call, Handler } from '../../core/handlers';
 import { refusal } from '../../core/refusal';
 import { readPackages } from '../../orders/catalogue';
 import { inBatches, paced } from './batches';
-import { compareWithRegistry, newEntries, type Verdict } from './compare';
+import {
+  cheapestComparison,
+  compareRowByRow,
+  newEntries,
+  type Verdict,
+} from './compare';
 import { readEntries, type Entry } from './entries';
 import { reportOf } from './report';
 import { readSheet } from './sheet';
 
-const compare = (call: Call, entries: Entry[]): Promise<Verdict[]> =>
-  paced(entries, compareWithRegistry(call, entries));
-
 const write = (call: Call, entries: Entry[], billFrom: Day): Promise<void> =>
   paced(
-    entries,
     call.transact(async tx =>
       entries.forEach(entry =>
         writeSubscriber(call, tx, {
@@ -27,6 +28,7 @@ const write = (call: Call, entries: Entry[], billFrom: Day): Promise<void> =>
         }),
       ),
     ),
+    () => entries,
   );
 
 /**
@@ -46,7 +48,7 @@ const add = async (
     if ((error as { code?: unknown }).code !== GrpcStatus.ALREADY_EXISTS) {
       throw error;
     }
-    const again = await compare(
+    const again = await compareRowByRow(
       call,
       batch.map(({ entry }) => entry),
     );
@@ -75,9 +77,8 @@ export const importSubscribers: Handler<'importSubscribers'> = async (
   const report = (verdicts: Verdict[]) =>
     reportOf(sheet, problems, verdicts, billFrom);
 
-  const checked = await inBatches(call, 'checking', entries, batch =>
-    compare(call, batch),
-  );
+  const compare = await cheapestComparison(call, entries.length);
+  const checked = await inBatches(call, 'checking', entries, compare);
   const forecast = report(checked);
   const addable = forecast.problems.length > 0 ? 0 : forecast.newRows;
   if (dryRun || addable === 0) {

@@ -4,7 +4,7 @@ import {
   type Remark,
 } from '../../../../domain/actions/backOffice';
 import { limits } from '../../../../domain/limits';
-import { refusal } from '../../core/refusal';
+import { invalid } from '../../core/refusal';
 import {
   columnLetter,
   fieldOf,
@@ -148,10 +148,7 @@ export const readSheet = (csv: string): Sheet => {
     above + limits.importRows + 1,
   ).slice(above);
   if (below.length > limits.importRows) {
-    throw refusal('invalid-input', {
-      field: 'csv',
-      message: `csv: ${IMPORT_TOO_LARGE}`,
-    });
+    throw invalid('csv', IMPORT_TOO_LARGE);
   }
   // Sheets that were pasted together repeat their header.
   const rows = below.filter(({ cells }) =>

@@ -19,9 +19,9 @@ const App = ({ services }: { services: Services }) => {
   const runtime = useLaunch(services);
   // The launch screen shows through until the saved language and theme are known.
   return (
-    runtime && (
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {runtime && (
           <RuntimeContext value={runtime}>
             <Provider store={runtime.store}>
               <Preferences>
@@ -37,9 +37,9 @@ const App = ({ services }: { services: Services }) => {
               </Preferences>
             </Provider>
           </RuntimeContext>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    )
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 };
 

@@ -32,6 +32,10 @@
   </head>
   <body>
     <div id="root"></div>
+    <!-- A phone has its fonts from the start. -->
+    <script>
+      document.fonts.forEach(font => font.load());
+    </script>
     <script type="module" src="./app.tsx"></script>
   </body>
 </html>

@@ -7,9 +7,11 @@ import { useRuntime } from './useRuntime';
 /** Null until what the phone has saved is read. */
 export const useLaunch = (services: Services): Runtime | null => {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
+  // Reading starts with the first render, not a frame later in an effect.
+  const [reading] = useState(() => createRuntime(services));
   useEffect(() => {
-    createRuntime(services).then(setRuntime);
-  }, [services]);
+    reading.then(setRuntime);
+  }, [reading]);
   return runtime;
 };
 

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType } from 'react';
-import Toasts from '../components/feedback/Toasts';
 import { useAwaitsCodeAtLaunch } from '../hooks/signIn/useCodeStep';
 import { useSignedIn } from '../hooks/useAccount';
 import { useGoLive } from '../hooks/useLaunch';
@@ -15,6 +14,8 @@ import type { StackParams } from './routes';
 import { unlessSuspended } from './unlessSuspended';
 
 const Stack = createStackNavigator<StackParams>();
+
+const Toasts = later('Toasts');
 
 type Screens = { [Name in keyof StackParams]?: ComponentType<object> };
 

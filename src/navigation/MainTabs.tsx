@@ -3,7 +3,6 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useLandOnBills } from '../hooks/useAccount';
-import { useIncomingLinks } from '../hooks/notices/useIncomingLinks';
 import HomeScreen from '../screens/HomeScreen';
 import { later } from './later';
 import type { TabParams } from './routes';
@@ -11,6 +10,8 @@ import TabBar from './TabBar';
 import { unlessSuspended } from './unlessSuspended';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const IncomingLinks = later('IncomingLinks');
 
 const screens = {
   Home: unlessSuspended(HomeScreen),
@@ -24,20 +25,22 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const MainTabs = () => {
   useLandOnBills();
-  useIncomingLinks();
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false }}
-    >
-      {Object.entries(screens).map(([name, component]) => (
-        <Tabs.Screen
-          key={name}
-          name={name as keyof TabParams}
-          component={component}
-        />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Tabs.Screen
+            key={name}
+            name={name as keyof TabParams}
+            component={component}
+          />
+        ))}
+      </Tabs.Navigator>
+      <IncomingLinks />
+    </>
   );
 };
 

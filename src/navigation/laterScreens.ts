@@ -22,3 +22,5 @@ export { default as Troubleshoot } from '../screens/TroubleshootScreen';
 export { default as Upgrade } from '../screens/UpgradeScreen';
 export { default as Usage } from '../screens/UsageScreen';
 export { default as Wifi } from '../screens/WifiScreen';
+export { default as Toasts } from '../components/feedback/Toasts';
+export { default as IncomingLinks } from './IncomingLinks';

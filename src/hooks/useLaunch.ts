@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { createRuntime, type Runtime } from '../services/runtime';
 import type { Services } from '../services/services';
 import { recordsDropped } from '../store/records';
+import { afterNextFrame } from '../utils/afterNextFrame';
 import { useRuntime } from './useRuntime';
 
 /** Null until what the phone has saved is read. */
@@ -15,14 +16,11 @@ export const useLaunch = (services: Services): Runtime | null => {
   return runtime;
 };
 
-const afterFirstFrame = (): Promise<void> =>
-  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 0)));
-
 /** Once the first screen is drawn, loads the others and Firebase. */
 export const useGoLive = (loadScreens: () => unknown): void => {
   const runtime = useRuntime();
   useEffect(() => {
-    const running = afterFirstFrame().then(async () => {
+    const running = afterNextFrame().then(async () => {
       loadScreens();
       const { goLive } = await import('../services/background');
       return goLive(runtime);

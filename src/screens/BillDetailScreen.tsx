@@ -15,6 +15,7 @@ import { useBill } from '../hooks/billing/useBills';
 import { useReadOnSight } from '../hooks/notices/useUnread';
 import { useFormat } from '../hooks/useFormat';
 import { useOfflineReason } from '../hooks/useOfflineReason';
+import { useNarrow } from '../hooks/useTextSize';
 import type { ScreenProps } from '../navigation/routes';
 
 const BillDetailScreen = ({ navigation, route }: ScreenProps<'BillDetail'>) => {
@@ -22,6 +23,7 @@ const BillDetailScreen = ({ navigation, route }: ScreenProps<'BillDetail'>) => {
   const format = useFormat();
   const { billId } = route.params;
   const { bill, source, payments } = useBill(billId);
+  const narrow = useNarrow();
   const offline = useOfflineReason('change');
   useReadOnSight({ to: 'bills', id: billId });
 
@@ -55,12 +57,7 @@ const BillDetailScreen = ({ navigation, route }: ScreenProps<'BillDetail'>) => {
         <Text color="onNightMuted">
           {t('bills.forMonth', { month: format.month(bill.period) })}
         </Text>
-        <Text
-          variant="display"
-          color="onNight"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant={narrow ? 'title' : 'display'} color="onNight">
           {format.rupiah(bill.totalIDR)}
         </Text>
         <BillStatusChip bill={bill} />

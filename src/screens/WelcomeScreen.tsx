@@ -16,7 +16,7 @@ import Stack from '../components/layout/Stack';
 import { useInstallationReference } from '../hooks/installation/useInstallationStatus';
 import { useSignedOutReason } from '../hooks/signIn/useCodeStep';
 import { usePreferences } from '../hooks/useAccount';
-import { useNarrow } from '../hooks/useNarrow';
+import { useNarrow } from '../hooks/useTextSize';
 import { brandColors } from '../theme/colors';
 import { GUTTER } from '../theme/metrics';
 

@@ -9,7 +9,7 @@ interface Props {
 }
 
 const HeroFact = ({ label, value, align }: Props) => (
-  <View accessible style={layout.shrink}>
+  <View accessible style={[layout.shrink, layout.grow]}>
     <Text variant="caption" color="onNightMuted" align={align}>
       {label}
     </Text>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useNarrow } from '../../hooks/useNarrow';
+import { useNarrow } from '../../hooks/useTextSize';
 import { layout, TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import Text from '../base/Text';

@@ -8,6 +8,7 @@ import { useSubscription } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useRuntime';
+import { useTextRoom } from '../../hooks/useTextSize';
 import { layout } from '../../theme/metrics';
 import Text from '../base/Text';
 import BillStatusChip from '../bills/BillStatusChip';
@@ -35,6 +36,7 @@ const OwedBill = ({ bill }: { bill: Bill }) => {
   const navigation = useNavigation();
   const pay = usePay();
   const dueText = useDueText(bill);
+  const room = useTextRoom(158);
   const pending = bill.status === 'pending';
   const blocked = !useOnline() && !pending;
   return (
@@ -47,7 +49,7 @@ const OwedBill = ({ bill }: { bill: Bill }) => {
       </Row>
       <Row wrap gap={8}>
         <Touchable
-          style={styles.amount}
+          style={[styles.amount, room]}
           onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
         >
           <Text variant="title">{format.rupiah(bill.totalIDR)}</Text>
@@ -117,7 +119,7 @@ const NextBillCard = () => {
 const styles = StyleSheet.create({
   card: { gap: 8 },
   // It takes nearly all spare room, so the button widens only on a line of its own.
-  amount: { ...layout.shrink, flexGrow: 1000, flexBasis: 158 },
+  amount: { ...layout.shrink, flexGrow: 1000 },
 });
 
 export default NextBillCard;

@@ -6,7 +6,7 @@ import type { Subscription } from '../../../domain/records';
 import { useUsageThisMonth } from '../../hooks/network/useUsage';
 import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../hooks/useFormat';
-import { useNarrow } from '../../hooks/useNarrow';
+import { useNarrow, useTextRoom } from '../../hooks/useTextSize';
 import Text from '../base/Text';
 import HeroCard from '../brand/HeroCard';
 import HeroFact from '../brand/HeroFact';
@@ -36,7 +36,7 @@ const PackageCard = ({ subscription }: { subscription: Subscription }) => {
   return (
     <HeroCard>
       <Row spread gap={4}>
-        <Stack gap={2} style={styles.plan}>
+        <Stack gap={2} style={[styles.plan, useTextRoom(120)]}>
           <Text variant="caption" color="onNightMuted">
             {t('home.yourPackage')}
           </Text>
@@ -80,7 +80,7 @@ const PackageCard = ({ subscription }: { subscription: Subscription }) => {
 };
 
 const styles = StyleSheet.create({
-  plan: { flexGrow: 1, flexBasis: 120, alignItems: 'flex-start' },
+  plan: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });
 
 export default PackageCard;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
-import { useNarrow } from '../../hooks/useNarrow';
+import { useNarrow, useTextRoom } from '../../hooks/useTextSize';
 import type { ColorName } from '../../theme/colors';
 import { layout, TOUCH_SIZE } from '../../theme/metrics';
 import Icon, { type IconName } from '../base/Icon';
@@ -44,7 +44,7 @@ const ListRow = ({
       {tile && !crowded && <IconTile {...tile} />}
       {icon && <Icon name={icon} color={color} />}
       <Row spread gap={8} style={layout.fill}>
-        <View style={styles.texts}>
+        <View style={[layout.grow, layout.shrink, useTextRoom(80)]}>
           <Text variant="strong" color={color}>
             {title}
           </Text>
@@ -67,7 +67,6 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE + 4, paddingVertical: 12 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 76 },
 });
 
 export default ListRow;

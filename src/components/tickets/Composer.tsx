@@ -47,7 +47,7 @@ const Composer = ({
             onChangeText={text => draft.edit({ text })}
             error={tooLong ? t('problems.too-long') : undefined}
             boxStyle={styles.box}
-            style={draft.text ? styles.input : styles.emptyInput}
+            style={styles.input}
           />
         </View>
         <RoundButton
@@ -65,7 +65,6 @@ const Composer = ({
 const styles = StyleSheet.create({
   box: { minHeight: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2 + 2 },
   input: { maxHeight: 120 },
-  emptyInput: { height: TOUCH_SIZE },
 });
 
 export default Composer;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { UsageSummary } from '../../hooks/network/useUsage';
 import { useFormat } from '../../hooks/useFormat';
-import { useNarrow } from '../../hooks/useNarrow';
+import { useNarrow, useTextRoom } from '../../hooks/useTextSize';
 import { layout } from '../../theme/metrics';
 import Text from '../base/Text';
 import HeroCard from '../brand/HeroCard';
@@ -18,6 +18,7 @@ const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
   const { t } = useTranslation();
   const { gigabytes } = useFormat();
   const narrow = useNarrow();
+  const room = useTextRoom(110);
   const align = quotaGB ? undefined : 'center';
   return (
     <HeroCard>
@@ -29,7 +30,7 @@ const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
             caption={t('usage.used')}
           />
         )}
-        <View accessible style={styles.figures}>
+        <View accessible style={[layout.grow, layout.shrink, room]}>
           <Text color="onNightMuted" align={align}>
             {t('usage.total')}
           </Text>
@@ -57,7 +58,5 @@ const UsageHero = ({ totalGB, quotaGB, percent, current }: Props) => {
     </HeroCard>
   );
 };
-
-const styles = StyleSheet.create({ figures: { flexGrow: 1, flexBasis: 110 } });
 
 export default UsageHero;

@@ -65,8 +65,10 @@ const CodeEntry = ({ step }: { step: CodeStep }) => {
       )}
       <Stack centered gap={0}>
         <Text color="muted" align="center">
-          {`${t('code.sentTo')} `}
-          <Text variant="strong">{formatPhone(step.phone)}</Text>
+          {t('code.sentTo')}
+        </Text>
+        <Text variant="label" align="center">
+          {formatPhone(step.phone)}
         </Text>
         <LinkButton
           label={t('code.changeNumber')}

@@ -14,7 +14,11 @@ interface Props extends TextProps {
 }
 
 /** As on Android 14, type that is already large grows less. */
-const LARGE_TYPE_GROWTH = 1.3;
+const MAX_GROWTH: { [Variant in keyof typeof typeScale]?: number } = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.8,
+};
 
 const Text = ({
   variant = 'body',
@@ -24,10 +28,10 @@ const Text = ({
   ...props
 }: Props) => {
   const { colors } = useTheme();
-  const large = variant === 'display' || variant === 'title';
+
   return (
     <NativeText
-      maxFontSizeMultiplier={large ? LARGE_TYPE_GROWTH : undefined}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
       style={[
         typeScale[variant],
         layout.shrink,

@@ -32,7 +32,11 @@ const Statement = ({
   const scale = useEntrance(result ? title : null);
   useAnnouncement(result ? title : undefined);
   return (
-    <Stack centered gap={6} style={alone ? styles.alone : styles.leading}>
+    <Stack
+      centered
+      gap={6}
+      style={[alone ? styles.alone : styles.leading, !text && styles.open]}
+    >
       <Animated.View style={[styles.icon, { transform: [{ scale }] }]}>
         <IconTile round size={88} icon={icon} tone={tone} />
       </Animated.View>
@@ -57,6 +61,7 @@ const Statement = ({
 const styles = StyleSheet.create({
   alone: { paddingTop: 72, paddingBottom: 24 },
   leading: { paddingVertical: 16 },
+  open: { paddingBottom: 0 },
   icon: { marginBottom: 8 },
   text: { maxWidth: 310 },
 });

@@ -35,7 +35,7 @@ const PackageCard = ({ subscription }: { subscription: Subscription }) => {
     : t('usage.unlimited');
   return (
     <HeroCard>
-      <Row spread gap={4}>
+      <Row spread gap={4} style={styles.top}>
         <Stack gap={2} style={[styles.plan, useTextRoom(120)]}>
           <Text variant="caption" color="onNightMuted">
             {t('home.yourPackage')}
@@ -80,6 +80,7 @@ const PackageCard = ({ subscription }: { subscription: Subscription }) => {
 };
 
 const styles = StyleSheet.create({
+  top: { justifyContent: 'center', rowGap: 12 },
   plan: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });
 

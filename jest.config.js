@@ -5,6 +5,7 @@ const onNode = {
       'babel-jest',
       {
         configFile: false,
+        retainLines: true,
         presets: [
           [
             '@babel/preset-env',

@@ -9,6 +9,12 @@ jest.mock('firebase-functions/logger', () => ({
   error: jest.fn(),
 }));
 
+// Firestore and gRPC take a stack trace on every call, and Jest would source-map
+// each one. Babel's `retainLines` keeps the line numbers true without that.
+Error.stackTraceLimit = 10;
+Error.prepareStackTrace = (error, frames) =>
+  [error, ...frames].join('\n    at ');
+
 jest.setTimeout(120_000);
 
 beforeEach(() => jest.clearAllMocks());

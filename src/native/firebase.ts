@@ -5,6 +5,10 @@ import { keychain } from './keychain';
 
 export { createBackend } from '../services/firebase/createBackend';
 
+// Made once: Android may mount the app again in the same process, and Auth
+// throws if it is then initialised with another.
+const persistence = getReactNativePersistence(keychain);
+
 /** The refresh token lives in the keychain. */
 export const createPhoneClients = (options: FirebaseOptions): Clients =>
-  createClients(options, getReactNativePersistence(keychain));
+  createClients(options, persistence);

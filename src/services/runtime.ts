@@ -7,6 +7,7 @@ import type { ActionName, Backend, Call } from './backend';
 import { createConnection, type Connection } from './connection';
 import { detailsOf, Failure } from './failure';
 import { createFeedHub, type FeedHub } from './feedHub';
+import type { Unsubscribe } from './phone';
 import { keepSaved } from './saved/keepSaved';
 import { restoreState } from './saved/restore';
 import type { Services } from './services';
@@ -25,10 +26,14 @@ export interface Runtime extends Services {
 const patienceFor = (action: ActionName): number =>
   (action === 'uploadPhoto' ? 70 : 20) * SECOND;
 
+/** Android may mount the app again in the same process. Only the newest store saves. */
+let saving: Unsubscribe[] = [];
+
 /** Reads what the phone has saved. Nothing here touches the network. */
 export const createRuntime = async (services: Services): Promise<Runtime> => {
+  saving.forEach(stop => stop());
   const store = createStore(await restoreState(services.phone.storage));
-  keepSaved(store, services.phone.storage);
+  saving = keepSaved(store, services.phone.storage);
 
   let backend: Promise<Backend> | undefined;
   const loadBackend = () => (backend ??= services.loadBackend());

@@ -9,7 +9,7 @@ import type { Unsubscribe } from './phone';
 const HEARTBEAT = 10 * SECOND;
 const LOOKS_OFFLINE_AFTER = 4 * SECOND;
 const GIVE_UP_AFTER = 12 * SECOND;
-/** Less than this is the network's delay and not a wrong clock. */
+/** Less than this, on top of the time that the reply took, is not a wrong clock. */
 const CLOCK_TOLERANCE = 2 * SECOND;
 
 /**
@@ -40,10 +40,10 @@ export const createConnection = (
   const markUnreachable = () =>
     store.dispatch(deviceChanged({ reachable: false }));
 
-  const markAnswered = (serverTime: number) => {
+  const markAnswered = (serverTime: number, replyTook: number) => {
     const { clock, device } = store.getState();
     const offset = serverTime - Date.now();
-    if (Math.abs(offset - clock.offset) > CLOCK_TOLERANCE) {
+    if (Math.abs(offset - clock.offset) > CLOCK_TOLERANCE + replyTook) {
       store.dispatch(clockChanged({ offset }));
     }
     if (!device.reachable) {
@@ -67,6 +67,7 @@ export const createConnection = (
       return;
     }
     timer = setTimeout(markUnreachable, LOOKS_OFFLINE_AFTER);
+    const askedAt = Date.now();
     const reply = await pTimeout(
       backend.call('getTime', {}),
       GIVE_UP_AFTER,
@@ -83,7 +84,7 @@ export const createConnection = (
     // Firestore rests while we are offline, and comes back without its own long wait.
     backend.setNetwork(reply !== null);
     if (reply) {
-      markAnswered(Date.parse(reply.now));
+      markAnswered(Date.parse(reply.now), Date.now() - askedAt);
     } else {
       markUnreachable();
     }

@@ -59,6 +59,10 @@ export const createFeedHub = (store: AppStore): FeedHub => {
         if (entry.followers === 0) {
           entry.stop?.();
           following.delete(feed.key);
+          // Nothing would retry it, and a standing failure would hide a new one.
+          if (stateOf(feed)?.status === 'failed') {
+            interrupt(feed, 'stale');
+          }
         }
       };
     },

@@ -37,7 +37,10 @@ export const useInstallationStatus = () => {
   const source: Source = {
     state: sourceState(request !== null, useOnline(), failure !== null),
     failure,
-    retry: () => setAttempt(attempt + 1),
+    retry: () => {
+      runtime.connection.check();
+      setAttempt(attempt + 1);
+    },
   };
   return { request, source, forget: () => forgetInstallation(runtime) };
 };

@@ -1,6 +1,10 @@
+import { SECOND } from '../../../domain/calendar';
 import { watch, type RootState } from '../../store';
 import type { Unsubscribe } from '../phone';
 import type { Runtime } from '../runtime';
+
+/** A failed call brings on a heartbeat at once, so without a pause the two would spin. */
+const PAUSE_AFTER_FAILURE = 5 * SECOND;
 
 /**
  * Runs `task` once each time `selectCause` gives a new value. Offline it waits,
@@ -12,14 +16,17 @@ export const errand = (
   task: (cause: string) => Promise<unknown>,
 ): Unsubscribe[] => {
   let handled: unknown;
+  let retryAt = Infinity;
   const attempt = () => {
     const state = store.getState();
     const cause = selectCause(state);
+    const due = cause !== handled || Date.now() >= retryAt;
     if (!cause) {
       handled = undefined;
-    } else if (cause !== handled && state.device.reachable) {
+    } else if (due && state.device.reachable) {
       handled = cause;
-      task(cause).catch(() => (handled = undefined));
+      retryAt = Infinity;
+      task(cause).catch(() => (retryAt = Date.now() + PAUSE_AFTER_FAILURE));
     }
   };
   attempt();

@@ -21,6 +21,7 @@ const selectOccasion = (state: RootState): string | null => {
 /** Refreshes the router, and keeps asking while a job's result is awaited. */
 export const followRouter = ({ store, call, now }: Runtime): Unsubscribe[] => {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
   const refresh = async (): Promise<void> => {
     clearTimeout(timer);
     if (!selectOccasion(store.getState())) {
@@ -31,6 +32,7 @@ export const followRouter = ({ store, call, now }: Runtime): Unsubscribe[] => {
     const job = selectLatestJob(store.getState());
     clearTimeout(timer);
     if (
+      !stopped &&
       job &&
       awaitsResult(job) &&
       now() < Date.parse(job.deadline) + LATE_RESULT_WINDOW
@@ -42,5 +44,11 @@ export const followRouter = ({ store, call, now }: Runtime): Unsubscribe[] => {
     }
   };
   refresh();
-  return [watch(store, selectOccasion, refresh), () => clearTimeout(timer)];
+  return [
+    watch(store, selectOccasion, refresh),
+    () => {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  ];
 };

@@ -69,7 +69,8 @@ export const copyChoicesUp = (
   errand(
     runtime,
     state =>
-      selectCustomer(state) &&
+      // Not the saved customer: it may show a write that never arrived.
+      state.records.feeds[standingFeeds.customer.key]?.status === 'live' &&
       `${state.preferences.language} ${state.preferences.theme}`,
     async () => {
       const state = runtime.store.getState();

@@ -8,7 +8,7 @@ import type {
   Unsent,
 } from '../services/saved/formats';
 import { feedAnswered } from './records';
-import { signedOut } from './session';
+import { signedIn, signedOut } from './session';
 
 export const EMPTY_DRAFT: Draft = {
   text: '',
@@ -92,6 +92,8 @@ export const unsent = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      // The last subscriber's work, such as a picked photo, may have ended after they left.
+      .addCase(signedIn, () => initialState)
       .addCase(feedAnswered, (state, { payload: { feed, items } }) => {
         const inThread = new Set(
           items.map(item => (item as TicketMessage).clientId),

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../domain/limits';
 import { detailsOf } from '../../services/failure';
-import type { PhotoSource } from '../../services/phone';
+import type { PhotoPick, PhotoSource } from '../../services/phone';
 import { uploadPhoto } from '../../services/photos';
 import type { Draft, DraftPhoto } from '../../services/saved/formats';
+import type { RootState } from '../../store';
 import { draftEdited, EMPTY_DRAFT } from '../../store/unsent';
 import { useFailureText } from '../useFailureText';
 import { useAppSelector, useRuntime } from '../useRuntime';
@@ -22,9 +23,9 @@ export const useDraft = (key: string, maxPhotos: number) => {
   const runtime = useRuntime();
   const { store, phone } = runtime;
   const failureText = useFailureText();
-  const draft = useAppSelector(
-    state => state.unsent.drafts[key] ?? EMPTY_DRAFT,
-  );
+  const selectDraft = (state: RootState) =>
+    state.unsent.drafts[key] ?? EMPTY_DRAFT;
+  const draft = useAppSelector(selectDraft);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [choosingSource, setChoosingSource] = useState(false);
 
@@ -39,10 +40,12 @@ export const useDraft = (key: string, maxPhotos: number) => {
     );
 
   const pick = async (source: PhotoSource) => {
-    const result = await phone.photoPicker.pick(source, {
-      maxCount: room,
-      maxPixels: limits.photoPixels,
-    });
+    const result = await phone.photoPicker
+      .pick(source, {
+        maxCount: room,
+        maxPixels: limits.photoPixels,
+      })
+      .catch((): PhotoPick => ({ outcome: 'failed' }));
     // Only now: iOS cannot open a picker over a sheet that is closing.
     setChoosingSource(false);
     if (result.outcome === 'denied') {
@@ -50,10 +53,12 @@ export const useDraft = (key: string, maxPhotos: number) => {
     } else if (result.outcome === 'failed') {
       setProblem({ text: t('reasons.photo-unreadable') });
     } else if (result.outcome === 'picked') {
+      // Read again: an upload may have ended while the picker was open.
+      const { photos } = selectDraft(store.getState());
       const fitting = result.photos.filter(
         ({ sizeBytes }) => sizeBytes <= limits.photoBytes,
       );
-      const added = fitting.slice(0, room).map(
+      const added = fitting.slice(0, maxPhotos - photos.length).map(
         ({ uri }): DraftPhoto => ({
           id: nanoid(),
           uri,
@@ -68,7 +73,7 @@ export const useDraft = (key: string, maxPhotos: number) => {
             : { text: t('reasons.photo-too-large') },
         );
       }
-      edit({ photos: [...draft.photos, ...added] });
+      edit({ photos: [...photos, ...added] });
       added.forEach(upload);
     }
   };

@@ -25,7 +25,25 @@ const shipsUntranspiled = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'firebase',
+  '@firebase/(functions|util)',
 ];
+
+const onPhone = platform => ({
+  preset: '@react-native/jest-preset',
+  // As in Metro, `./Thing` is Thing.android.js or Thing.ios.js where there is one.
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${shipsUntranspiled.join('|')})/)`,
+  ],
+});
 
 const project = (displayName, folders, settings) => ({
   displayName,
@@ -37,13 +55,8 @@ const project = (displayName, folders, settings) => ({
 module.exports = {
   projects: [
     project('domain', ['domain'], onNode),
-    project('app', ['app'], {
-      preset: '@react-native/jest-preset',
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `node_modules/(?!(${shipsUntranspiled.join('|')})/)`,
-      ],
-    }),
+    project('app', ['app'], onPhone('ios')),
+    project('android', ['app/bothPlatforms'], onPhone('android')),
     // These need the emulators.
     project('server', ['functions', 'rules'], {
       ...onNode,

@@ -29,6 +29,8 @@ runCommand(async onStop => {
     );
   }
   findChromium();
+  // In a run this short, Java's optimising compiler costs more than it gains.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
   await startEmulators(onStop);
   let worst = 0;
   for (const name of only ? [only] : ['jest', 'e2e']) {

@@ -8,12 +8,25 @@ import Calendar from './src/components/app/Calendar';
 import Preferences from './src/components/app/Preferences';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import { isConfigured } from './src/config/provider';
-import { useLaunch } from './src/hooks/useLaunch';
+import { useGoLive, useLaunch } from './src/hooks/useLaunch';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import AppNavigator from './src/navigation/AppNavigator';
+import { loadLaterScreens } from './src/navigation/later';
 import NotConfiguredScreen from './src/screens/NotConfiguredScreen';
 import RecoveryScreen from './src/screens/RecoveryScreen';
 import type { Services } from './src/services/services';
+
+const Configured = () => {
+  // Outside the boundary: starting again would replay the link that launched the app.
+  useGoLive(loadLaterScreens);
+  return (
+    <ErrorBoundary Fallback={RecoveryScreen}>
+      <Calendar>
+        <AppNavigator />
+      </Calendar>
+    </ErrorBoundary>
+  );
+};
 
 const App = ({ services }: { services: Services }) => {
   const runtime = useLaunch(services);
@@ -25,15 +38,11 @@ const App = ({ services }: { services: Services }) => {
           <RuntimeContext value={runtime}>
             <Provider store={runtime.store}>
               <Preferences>
-                <ErrorBoundary Fallback={RecoveryScreen}>
-                  {isConfigured(services.provider) ? (
-                    <Calendar>
-                      <AppNavigator />
-                    </Calendar>
-                  ) : (
-                    <NotConfiguredScreen />
-                  )}
-                </ErrorBoundary>
+                {isConfigured(services.provider) ? (
+                  <Configured />
+                ) : (
+                  <NotConfiguredScreen />
+                )}
               </Preferences>
             </Provider>
           </RuntimeContext>

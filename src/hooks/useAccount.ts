@@ -17,6 +17,8 @@ export const useSignedIn = (): boolean =>
 export const useCustomer = (): Customer | undefined =>
   useAppSelector(selectCustomer);
 
+export const useCustomerSource = (): Source => useFeed(standingFeeds.customer);
+
 export const useSuspended = (): boolean =>
   useAppSelector(state => selectCustomer(state)?.status === 'suspended');
 
@@ -55,7 +57,9 @@ export const useSignOut = (): { signOut(): void; losesUnsent: boolean } => {
     losesUnsent: useAppSelector(
       ({ unsent }) =>
         unsent.outbox.length > 0 ||
-        Object.values(unsent.drafts).some(draft => draft.text),
+        Object.values(unsent.drafts).some(
+          draft => draft.text || draft.photos.length > 0,
+        ),
     ),
   };
 };

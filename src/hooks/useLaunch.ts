@@ -33,6 +33,9 @@ export const useGoLive = (loadScreens: () => unknown): void => {
 
 /** A record may be what broke the screen, and records can be fetched again. */
 export const useDropRecords = (): (() => void) => {
-  const { store } = useRuntime();
-  return () => store.dispatch(recordsDropped());
+  const { store, feeds, loadBackend } = useRuntime();
+  return () => {
+    store.dispatch(recordsDropped());
+    loadBackend().then(feeds.connect);
+  };
 };

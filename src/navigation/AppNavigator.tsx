@@ -3,12 +3,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType } from 'react';
 import { useAwaitsCodeAtLaunch } from '../hooks/signIn/useCodeStep';
 import { useSignedIn } from '../hooks/useAccount';
-import { useGoLive } from '../hooks/useLaunch';
 import { useReducedMotion } from '../hooks/useMotion';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { layout } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
-import { later, loadLaterScreens } from './later';
+import { later } from './later';
 import MainTabs from './MainTabs';
 import type { StackParams } from './routes';
 import { unlessSuspended } from './unlessSuspended';
@@ -51,7 +50,6 @@ const AT_THE_CODE_STEP = {
 };
 
 const AppNavigator = () => {
-  useGoLive(loadLaterScreens);
   const signedIn = useSignedIn();
   const awaitsCode = useAwaitsCodeAtLaunch();
   const animation = useReducedMotion() ? 'none' : undefined;

@@ -5,17 +5,23 @@ import AppearanceCard from '../components/account/AppearanceCard';
 import NotificationToggles from '../components/account/NotificationToggles';
 import ProfileCard from '../components/account/ProfileCard';
 import SuspensionNotice from '../components/account/SuspensionNotice';
+import Awaiting from '../components/feedback/Awaiting';
 import ConfirmSheet from '../components/feedback/ConfirmSheet';
-import Skeleton from '../components/feedback/Skeleton';
 import ListRow from '../components/layout/ListRow';
 import RowGroup from '../components/layout/RowGroup';
 import Screen from '../components/layout/Screen';
-import { useCustomer, useSignOut, useSuspended } from '../hooks/useAccount';
+import {
+  useCustomer,
+  useCustomerSource,
+  useSignOut,
+  useSuspended,
+} from '../hooks/useAccount';
 
 const AccountScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const customer = useCustomer();
+  const source = useCustomerSource();
   const suspended = useSuspended();
   const { signOut, losesUnsent } = useSignOut();
   const [confirming, setConfirming] = useState(false);
@@ -25,7 +31,7 @@ const AccountScreen = () => {
       {customer ? (
         <ProfileCard customer={customer} />
       ) : (
-        <Skeleton shapes={['row']} />
+        <Awaiting source={source} shapes={['row']} />
       )}
       <AppearanceCard />
       {customer && !suspended && <NotificationToggles customer={customer} />}

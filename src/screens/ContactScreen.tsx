@@ -31,7 +31,7 @@ const ContactScreen = () => {
           <ListRow
             tile={{ icon: 'phone', tone: 'info' }}
             title={t('contact.call')}
-            subtitle={`${phone} · ${t('contact.callHint')}`}
+            subtitle={`${phone}\n${t('contact.callHint')}`}
             onPress={support.dial}
           />
         )}

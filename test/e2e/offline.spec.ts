@@ -71,7 +71,7 @@ test.describe('a phone in WIT whose clock is an hour fast', () => {
     await app.payWith('BCA');
     await app.shows(
       /(23:59:\d\d|24:00:0\d) left/,
-      /Pay before 26 Jun, 23:3\d WIB/,
+      /Deadline: 26 Jun, 23:3\d WIB/,
     );
   });
 });

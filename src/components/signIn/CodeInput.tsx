@@ -48,7 +48,8 @@ const CodeInput = ({ code, onChange, disabled, rejections }: Props) => {
       ))}
       <TextInput
         autoFocus
-        caretHidden
+        // Android offers Paste only where there is a caret.
+        caretHidden={Platform.OS !== 'android'}
         aria-label={t('code.label')}
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Ticket } from '../../../domain/records';
 import { useThread, type ChatEntry } from '../../hooks/tickets/useChat';
 import { useFormat } from '../../hooks/useFormat';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { onSameLocalDay } from '../../i18n/format';
 import { GUTTER } from '../../theme/metrics';
 import Text from '../base/Text';
@@ -33,11 +34,12 @@ const Thread = ({ ticket }: { ticket: Ticket }) => {
   const list = useRef<FlashListRef<ChatEntry>>(null);
   const newest = entries.at(-1);
   const justWritten = newest && !timeOf(newest) && keyOf(newest);
+  const typing = useKeyboardOpen();
   useEffect(() => {
-    if (justWritten) {
+    if (justWritten || typing) {
       list.current?.scrollToEnd({ animated: false });
     }
-  }, [justWritten]);
+  }, [justWritten, typing]);
 
   return (
     <FlashList

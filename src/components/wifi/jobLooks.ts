@@ -5,6 +5,6 @@ export const JOB_LOOKS: Record<JobView['phase'], Look> = {
   applying: { icon: 'refresh-cw', tone: 'info' },
   unknown: { icon: 'wifi-off', tone: 'accent' },
   done: { icon: 'check', tone: 'success' },
-  refused: { icon: 'x', tone: 'danger' },
+  refused: { icon: 'alert-circle', tone: 'danger' },
   timeout: { icon: 'clock', tone: 'danger' },
 };

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { phoneForm } from '../../../domain/actions/inputs';
 import { formatNational, parsePhone } from '../../../domain/phone';
 import { requestCode } from '../../services/signIn';
@@ -23,6 +24,8 @@ export const usePhoneEntry = (carriedOver?: string) => {
   const forTyped = pending?.phone === typed ? pending : null;
 
   const send = useTask(async ({ phone }: { phone: string }) => {
+    // It would hide the answer, and the next screen only avoids a keyboard that it saw open.
+    Keyboard.dismiss();
     setTried(phone);
     if (!forTyped || runtime.now() >= forTyped.resendAt) {
       await requestCode(runtime, phone);

@@ -708,7 +708,7 @@ const id = {
     heading: 'Kami siap membantu',
     whatsapp: 'Chat WhatsApp',
     call: 'Telepon',
-    callHint: 'tanpa internet',
+    callHint: 'Tidak perlu internet',
     email: 'Email',
     office: 'Kantor',
     greeting: 'Halo {{brand}}, saya perlu bantuan.',

@@ -16,19 +16,21 @@ export const useLaunch = (services: Services): Runtime | null => {
   return runtime;
 };
 
-/** Once the first screen is drawn, loads the others and Firebase. */
-export const useGoLive = (loadScreens: () => unknown): void => {
+/** A frame after the screens are ready, loads Firebase. */
+export const useGoLive = (ready: boolean): void => {
   const runtime = useRuntime();
   useEffect(() => {
+    if (!ready) {
+      return;
+    }
     const running = afterNextFrame().then(async () => {
-      loadScreens();
       const { goLive } = await import('../services/background');
       return goLive(runtime);
     });
     return () => {
       running.then(stop => stop());
     };
-  }, [runtime, loadScreens]);
+  }, [runtime, ready]);
 };
 
 /** A record may be what broke the screen, and records can be fetched again. */

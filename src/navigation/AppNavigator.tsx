@@ -1,48 +1,68 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Toasts from '../components/feedback/Toasts';
 import { useAwaitsCodeAtLaunch } from '../hooks/signIn/useCodeStep';
 import { useSignedIn } from '../hooks/useAccount';
 import { useReducedMotion } from '../hooks/useMotion';
+import AddOnsScreen from '../screens/AddOnsScreen';
+import BillDetailScreen from '../screens/BillDetailScreen';
+import CodeEntryScreen from '../screens/CodeEntryScreen';
+import ContactScreen from '../screens/ContactScreen';
+import EditWifiScreen from '../screens/EditWifiScreen';
+import InstallationRequestScreen from '../screens/InstallationRequestScreen';
+import InstallationStatusScreen from '../screens/InstallationStatusScreen';
+import NewTicketScreen from '../screens/NewTicketScreen';
+import NotificationsScreen from '../screens/NotificationsScreen';
+import PaymentScreen from '../screens/PaymentScreen';
+import PaymentHistoryScreen from '../screens/PaymentHistoryScreen';
+import PaymentMethodScreen from '../screens/PaymentMethodScreen';
+import PhoneEntryScreen from '../screens/PhoneEntryScreen';
+import SignedInPhonesScreen from '../screens/SignedInPhonesScreen';
+import TicketDetailScreen from '../screens/TicketDetailScreen';
+import TroubleshootScreen from '../screens/TroubleshootScreen';
+import UpgradeScreen from '../screens/UpgradeScreen';
+import UsageScreen from '../screens/UsageScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { layout } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
-import { later } from './later';
 import MainTabs from './MainTabs';
-import type { StackParams } from './routes';
+import { navigationRef, replayEarlyTap } from './earlyTap';
+import type { ScreenProps, StackParams } from './routes';
 import { unlessSuspended } from './unlessSuspended';
 
 const Stack = createStackNavigator<StackParams>();
 
-const Toasts = later('Toasts');
-
-type Screens = { [Name in keyof StackParams]?: ComponentType<object> };
+type Screens = {
+  [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>>;
+};
 
 const visitorScreens: Screens = {
   Welcome: WelcomeScreen,
-  PhoneEntry: later('PhoneEntry'),
-  CodeEntry: later('CodeEntry'),
-  InstallationRequest: later('InstallationRequest'),
-  InstallationStatus: later('InstallationStatus'),
-  Contact: later('Contact'),
+  PhoneEntry: PhoneEntryScreen,
+  CodeEntry: CodeEntryScreen,
+  InstallationRequest: InstallationRequestScreen,
+  InstallationStatus: InstallationStatusScreen,
+  Contact: ContactScreen,
 };
 
 const subscriberScreens: Screens = {
   Tabs: MainTabs,
-  Notifications: later('Notifications'),
-  BillDetail: later('BillDetail'),
-  PaymentMethod: later('PaymentMethod'),
-  Payment: later('Payment'),
-  PaymentHistory: later('PaymentHistory'),
-  SignedInPhones: later('SignedInPhones'),
-  Contact: later('Contact'),
-  Usage: unlessSuspended(later('Usage')),
-  Upgrade: unlessSuspended(later('Upgrade')),
-  AddOns: unlessSuspended(later('AddOns')),
-  EditWifi: unlessSuspended(later('EditWifi')),
-  Troubleshoot: unlessSuspended(later('Troubleshoot')),
-  NewTicket: unlessSuspended(later('NewTicket')),
-  TicketDetail: unlessSuspended(later('TicketDetail')),
+  Notifications: NotificationsScreen,
+  BillDetail: BillDetailScreen,
+  PaymentMethod: PaymentMethodScreen,
+  Payment: PaymentScreen,
+  PaymentHistory: PaymentHistoryScreen,
+  SignedInPhones: SignedInPhonesScreen,
+  Contact: ContactScreen,
+  Usage: unlessSuspended(UsageScreen),
+  Upgrade: unlessSuspended(UpgradeScreen),
+  AddOns: unlessSuspended(AddOnsScreen),
+  EditWifi: unlessSuspended(EditWifiScreen),
+  Troubleshoot: unlessSuspended(TroubleshootScreen),
+  NewTicket: unlessSuspended(NewTicketScreen),
+  TicketDetail: unlessSuspended(TicketDetailScreen),
 };
 
 const AT_THE_CODE_STEP = {
@@ -59,32 +79,36 @@ const AppNavigator = () => {
     [background],
   );
   return (
-    <NavigationContainer
-      theme={theme}
-      initialState={awaitsCode ? AT_THE_CODE_STEP : undefined}
-      documentTitle={{ enabled: false }}
-    >
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          cardStyle: layout.fill,
-          animation,
-        }}
+    <GestureHandlerRootView>
+      <NavigationContainer
+        ref={navigationRef}
+        onReady={replayEarlyTap}
+        theme={theme}
+        initialState={awaitsCode ? AT_THE_CODE_STEP : undefined}
+        documentTitle={{ enabled: false }}
       >
-        <Stack.Group navigationKey={signedIn ? 'subscriber' : 'visitor'}>
-          {Object.entries(signedIn ? subscriberScreens : visitorScreens).map(
-            ([name, component]) => (
-              <Stack.Screen
-                key={name}
-                name={name as keyof StackParams}
-                component={component}
-              />
-            ),
-          )}
-        </Stack.Group>
-      </Stack.Navigator>
-      <Toasts />
-    </NavigationContainer>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            cardStyle: layout.fill,
+            animation,
+          }}
+        >
+          <Stack.Group navigationKey={signedIn ? 'subscriber' : 'visitor'}>
+            {Object.entries(signedIn ? subscriberScreens : visitorScreens).map(
+              ([name, component]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackParams}
+                  component={component as ComponentType}
+                />
+              ),
+            )}
+          </Stack.Group>
+        </Stack.Navigator>
+        <Toasts />
+      </NavigationContainer>
+    </GestureHandlerRootView>
   );
 };
 

@@ -2,45 +2,50 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIncomingLinks } from '../hooks/notices/useIncomingLinks';
 import { useLandOnBills } from '../hooks/useAccount';
+import AccountScreen from '../screens/AccountScreen';
+import BillsScreen from '../screens/BillsScreen';
+import HelpScreen from '../screens/HelpScreen';
 import HomeScreen from '../screens/HomeScreen';
-import { later } from './later';
+import WifiScreen from '../screens/WifiScreen';
 import type { TabParams } from './routes';
 import TabBar from './TabBar';
 import { unlessSuspended } from './unlessSuspended';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const IncomingLinks = later('IncomingLinks');
-
 const screens = {
   Home: unlessSuspended(HomeScreen),
-  Bills: later('Bills'),
-  Wifi: unlessSuspended(later('Wifi')),
-  Help: unlessSuspended(later('Help')),
-  Account: later('Account'),
+  Bills: BillsScreen,
+  Wifi: unlessSuspended(WifiScreen),
+  Help: unlessSuspended(HelpScreen),
+  Account: AccountScreen,
 };
 
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
+  <TabBar
+    current={state.routeNames[state.index]}
+    onSelect={navigation.navigate}
+  />
+);
 
 const MainTabs = () => {
   useLandOnBills();
+  useIncomingLinks();
   return (
-    <>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false }}
-      >
-        {Object.entries(screens).map(([name, component]) => (
-          <Tabs.Screen
-            key={name}
-            name={name as keyof TabParams}
-            component={component}
-          />
-        ))}
-      </Tabs.Navigator>
-      <IncomingLinks />
-    </>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      {Object.entries(screens).map(([name, component]) => (
+        <Tabs.Screen
+          key={name}
+          name={name as keyof TabParams}
+          component={component}
+        />
+      ))}
+    </Tabs.Navigator>
   );
 };
 

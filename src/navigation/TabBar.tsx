@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon, { type IconName } from '../components/base/Icon';
 import Text from '../components/base/Text';
 import Touchable from '../components/controls/Touchable';
@@ -16,7 +16,13 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Account: 'user',
 };
 
-const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
+interface Props {
+  current?: string;
+  onSelect(tab: keyof TabParams): void;
+}
+
+const TabBar = ({ current, onSelect }: Props) => {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.card, borderColor: colors.divider };
@@ -25,15 +31,15 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
       role="tablist"
       style={[styles.bar, surface, { paddingBottom: insets.bottom }]}
     >
-      {(state.routeNames as (keyof TabParams)[]).map((name, index) => {
-        const selected = index === state.index;
+      {(Object.keys(ICONS) as (keyof TabParams)[]).map(name => {
+        const selected = name === current;
         const color = selected ? 'accent' : 'muted';
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => onSelect(name)}
             style={styles.tab}
           >
             <View

@@ -1,13 +1,11 @@
 import type { ComponentType } from 'react';
 import { useSuspended } from '../hooks/useAccount';
-import { later } from './later';
-
-const SuspendedScreen = later('Suspended');
+import SuspendedScreen from '../screens/SuspendedScreen';
 
 /** A suspended subscriber gets the suspension notice in this screen's place. */
-export const unlessSuspended = (
-  Screen: ComponentType<object>,
-): ComponentType<object> =>
+export const unlessSuspended = <Props extends object>(
+  Screen: ComponentType<Props>,
+): ComponentType<Props> =>
   function ServiceScreen(props) {
     return useSuspended() ? <SuspendedScreen /> : <Screen {...props} />;
   };

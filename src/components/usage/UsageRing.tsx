@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useFill } from '../../hooks/useMotion';
@@ -37,6 +39,8 @@ interface Props {
 }
 
 const UsageRing = ({ percent, figure = '–', caption }: Props) => {
+  // At launch Home is drawn before the navigator and again inside it; the ring fills once.
+  const inNavigator = useContext(NavigationContext) !== undefined;
   const size =
     SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_GROWTH);
   return (
@@ -49,7 +53,7 @@ const UsageRing = ({ percent, figure = '–', caption }: Props) => {
         style={StyleSheet.absoluteFill}
       >
         <Circle {...RING} stroke={brandColors.onNightFaint} />
-        {percent !== undefined && <Arc percent={percent} />}
+        {percent !== undefined && inNavigator && <Arc percent={percent} />}
       </Svg>
       <Text
         variant="heading"

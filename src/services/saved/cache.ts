@@ -1,50 +1,15 @@
-import { z } from 'zod/v3';
-import { billSchema } from '../../../domain/records/bill';
-import { customerSchema, signInSchema } from '../../../domain/records/customer';
-import { noticeSchema } from '../../../domain/records/notice';
-import { orderSchema } from '../../../domain/records/order';
-import { paymentSchema } from '../../../domain/records/payment';
-import { routerSchema, wifiJobSchema } from '../../../domain/records/router';
-import { subscriptionSchema } from '../../../domain/records/subscription';
-import {
-  ticketMessageSchema,
-  ticketSchema,
-} from '../../../domain/records/ticket';
-import { usageMonthSchema } from '../../../domain/records/usage';
 import { emptyRecords, itemsOf, type RecordsState } from '../../store/records';
-import {
-  messagesFeed,
-  standingFeeds,
-  type CollectionName,
-  type Feed,
-} from '../feeds';
+import { messagesFeed, standingFeeds, type Feed } from '../feeds';
 
 const THREADS_KEPT = 2;
 
-const schemas: Record<CollectionName, z.ZodType<{ id: string }>> = {
-  customers: customerSchema,
-  subscriptions: subscriptionSchema,
-  routers: routerSchema,
-  usage: usageMonthSchema,
-  bills: billSchema,
-  orders: orderSchema,
-  payments: paymentSchema,
-  notifications: noticeSchema,
-  wifiJobs: wifiJobSchema,
-  tickets: ticketSchema,
-  messages: ticketMessageSchema,
-  signIns: signInSchema,
-};
-
-const cachedFeed = z.object({
-  key: z.string(),
-  collection: z.enum(Object.keys(schemas) as [CollectionName]),
-  hasMore: z.boolean(),
-  items: z.array(z.unknown()),
-});
+interface CachedFeed extends Pick<Feed, 'key' | 'collection'> {
+  hasMore: boolean;
+  items: { id: string }[];
+}
 
 /** The first page of each standing feed, and of the latest open tickets' threads. */
-export const cacheOf = (state: RecordsState): z.infer<typeof cachedFeed>[] => {
+export const cacheOf = (state: RecordsState): CachedFeed[] => {
   const threads = itemsOf(state, standingFeeds.openTickets)
     .slice(0, THREADS_KEPT)
     .map(({ id }) => messagesFeed(id));
@@ -58,20 +23,16 @@ export const cacheOf = (state: RecordsState): z.infer<typeof cachedFeed>[] => {
   });
 };
 
-/** A feed with a damaged record is left out whole, so that no list has a hole. */
-export const cacheFormat = z.array(cachedFeed).transform(feeds => {
+export const recordsIn = (cache: CachedFeed[]): RecordsState => {
   const state = emptyRecords();
-  for (const { key, collection, hasMore, items } of feeds) {
-    const records = schemas[collection].array().safeParse(items).data;
-    if (records) {
-      const byId: Record<string, unknown> = (state.byId[collection] ??= {});
-      records.forEach(record => (byId[record.id] = record));
-      state.feeds[key] = {
-        ids: records.map(({ id }) => id),
-        hasMore,
-        status: 'stale',
-      };
-    }
+  for (const { key, collection, hasMore, items } of cache) {
+    const byId: Record<string, unknown> = (state.byId[collection] ??= {});
+    items.forEach(item => (byId[item.id] = item));
+    state.feeds[key] = {
+      ids: items.map(({ id }) => id),
+      hasMore,
+      status: 'stale',
+    };
   }
   return state;
-});
+};

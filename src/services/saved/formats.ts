@@ -1,116 +1,99 @@
-import { z } from 'zod/v3';
-import { languageSchema, themeSchema } from '../../../domain/records/customer';
-import { installationSchema } from '../../../domain/records/installation';
-import { ticketCategorySchema } from '../../../domain/records/ticket';
+import type {
+  Customer,
+  Installation,
+  TicketCategory,
+  TicketMessage,
+  WifiJob,
+} from '../../../domain/records';
 
-/** What exists only on the phone. A later release must still read all of it. */
+// What exists only on the phone. A change here needs a new version and a migration.
 
-export const preferencesFormat = z.object({
-  language: languageSchema,
-  theme: themeSchema,
+export interface Preferences extends Pick<Customer, 'language' | 'theme'> {
   /** The subscriber said "not now" to Home's offer of notifications. */
-  permissionPostponed: z.boolean(),
-});
+  permissionPostponed: boolean;
+}
 
-const accountFormat = z.object({
-  customerId: z.string(),
-  signInId: z.string(),
-});
+export interface Account {
+  customerId: string;
+  signInId: string;
+}
 
 /** Deadlines are on the server's clock, in milliseconds. */
-const pendingCodeFormat = z.object({
-  phone: z.string(),
-  expiresAt: z.number(),
-  resendAt: z.number(),
-  lockedUntil: z.number(),
-  attemptsLeft: z.number().nullable(),
+export interface PendingCode {
+  phone: string;
+  expiresAt: number;
+  resendAt: number;
+  lockedUntil: number;
+  attemptsLeft: number | null;
   /** The code was asked for by another phone, which may have used it. */
-  sentEarlier: z.boolean(),
-});
+  sentEarlier: boolean;
+}
 
-export const sessionFormat = z.object({
-  account: accountFormat.nullable(),
-  pendingCode: pendingCodeFormat.nullable(),
+export interface Session {
+  account: Account | null;
+  pendingCode: PendingCode | null;
   /** A link that waits for someone to sign in. */
-  pendingLink: z.string().nullable(),
+  pendingLink: string | null;
   /** Signed out here, and still to be ended on the server. */
-  signInsToEnd: z.array(z.string()),
-  signedOutBecause: z.enum(['ended', 'expired']).nullable(),
-  justActivated: z.boolean(),
-});
+  signInsToEnd: string[];
+  signedOutBecause: 'ended' | 'expired' | null;
+  justActivated: boolean;
+}
 
-export const clockFormat = z.object({
+export interface SavedClock {
   /** The server's clock minus the phone's. */
-  offset: z.number(),
+  offset: number;
   /** When the saved data was last known to be current. */
-  syncedAt: z.number().nullable(),
-});
+  syncedAt: number | null;
+}
 
-const draftPhotoFormat = z.object({
-  id: z.string(),
-  uri: z.string(),
-  url: z.string().nullable(),
-  state: z.enum(['uploading', 'ready', 'failed', 'gone']),
-});
+export interface DraftPhoto {
+  id: string;
+  uri: string;
+  url: string | null;
+  state: 'uploading' | 'ready' | 'failed' | 'gone';
+}
 
-const draftFormat = z.object({
-  text: z.string(),
-  photos: z.array(draftPhotoFormat),
-  category: ticketCategorySchema.nullable(),
+export interface Draft {
+  text: string;
+  photos: DraftPhoto[];
+  category: TicketCategory | null;
   /** Changes with every edit, so that only a true retry repeats it. */
-  requestId: z.string(),
-});
+  requestId: string;
+}
 
-const outgoingMessageFormat = z.object({
-  clientId: z.string(),
-  ticketId: z.string(),
-  text: z.string(),
-  photoUrl: z.string().nullable(),
-  deliveryState: z.enum(['sending', 'sent', 'failed']),
-});
+export type OutgoingMessage = Required<
+  Pick<
+    TicketMessage,
+    'clientId' | 'ticketId' | 'text' | 'photoUrl' | 'deliveryState'
+  >
+>;
 
 /** Never the password. */
-const routerRequestFormat = z.object({
-  requestId: z.string(),
-  type: z.enum(['change', 'restart']),
-  ssid: z.string(),
-  sentAt: z.number(),
-});
+export interface RouterRequest
+  extends Pick<WifiJob, 'requestId' | 'type' | 'ssid'> {
+  sentAt: number;
+}
 
-export const unsentFormat = z.object({
+export interface Unsent {
   /** By ticket id, or `new` for a new ticket. */
-  drafts: z.record(draftFormat),
-  outbox: z.array(outgoingMessageFormat),
-  routerRequest: routerRequestFormat.nullable(),
-});
+  drafts: Record<string, Draft>;
+  outbox: OutgoingMessage[];
+  routerRequest: RouterRequest | null;
+}
 
-const installationDraftFormat = z.object({
-  name: z.string(),
-  phone: z.string(),
-  address: z.string(),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  packageId: z.string(),
-  preferredDate: z.string(),
-});
+export interface InstallationDraft
+  extends Pick<
+    Installation,
+    'name' | 'address' | 'lat' | 'lng' | 'packageId' | 'preferredDate'
+  > {
+  phone: string;
+}
 
-export const installationFormat = z.object({
-  draft: installationDraftFormat.nullable(),
-  requestId: z.string(),
+export interface SavedInstallation {
+  draft: InstallationDraft | null;
+  requestId: string;
   /** Its secret is in the keychain. */
-  reference: z.string().nullable(),
-  lastSeen: installationSchema.nullable().catch(null),
-});
-
-export type Preferences = z.infer<typeof preferencesFormat>;
-export type Account = z.infer<typeof accountFormat>;
-export type PendingCode = z.infer<typeof pendingCodeFormat>;
-export type Session = z.infer<typeof sessionFormat>;
-export type SavedClock = z.infer<typeof clockFormat>;
-export type DraftPhoto = z.infer<typeof draftPhotoFormat>;
-export type Draft = z.infer<typeof draftFormat>;
-export type OutgoingMessage = z.infer<typeof outgoingMessageFormat>;
-export type RouterRequest = z.infer<typeof routerRequestFormat>;
-export type Unsent = z.infer<typeof unsentFormat>;
-export type InstallationDraft = z.infer<typeof installationDraftFormat>;
-export type SavedInstallation = z.infer<typeof installationFormat>;
+  reference: string | null;
+  lastSeen: Installation | null;
+}

@@ -1,13 +1,8 @@
 import { watch, type AppStore } from '../../store';
 import { deviceChanged } from '../../store/device';
 import type { KeyValueStore, Unsubscribe } from '../phone';
-import {
-  FORMAT_VERSION,
-  savedSlices,
-  shelves,
-  type SavedSlice,
-  type Shelf,
-} from './shelves';
+import { seal } from './envelope';
+import { savedSlices, shelves, type SavedSlice, type Shelf } from './shelves';
 
 /** Listeners answer in bursts, and the cache is the one large value. */
 const CACHE_DELAY = 100;
@@ -18,17 +13,14 @@ export const keepSaved = (
   storage: KeyValueStore,
 ): Unsubscribe[] => {
   const write = (slice: SavedSlice): Promise<void> => {
-    const { key, personal, toSaved }: Shelf<unknown> = shelves[slice];
+    const { key, version, personal, toSaved }: Shelf<unknown> = shelves[slice];
     const state = store.getState();
     const customerId = personal && state.session.account?.customerId;
     if (personal && !customerId) {
       return storage.removeItem(key);
     }
     const data = toSaved ? toSaved(state[slice]) : state[slice];
-    return storage.setItem(
-      key,
-      JSON.stringify({ version: FORMAT_VERSION, customerId, data }),
-    );
+    return storage.setItem(key, seal({ version, customerId, data }));
   };
 
   const dropCache = () => storage.removeItem(shelves.records.key);

@@ -1,18 +1,15 @@
 import type { RootState } from '../../store';
 import type { KeyValueStore } from '../phone';
-import {
-  envelopeFormat,
-  savedSlices,
-  shelves,
-  type SavedSlice,
-} from './shelves';
+import { unseal } from './envelope';
+import { savedSlices, shelves, type SavedSlice, type Shelf } from './shelves';
 
 const readShelf = async (storage: KeyValueStore, slice: SavedSlice) => {
-  const { key, format } = shelves[slice];
-  const { customerId, data } = envelopeFormat.parse(
-    JSON.parse((await storage.getItem(key)) ?? ''),
+  const { key, version, fromSaved }: Shelf<unknown> = shelves[slice];
+  const { customerId, data } = unseal(
+    (await storage.getItem(key)) ?? '',
+    version,
   );
-  return { slice, customerId, state: format.parse(data) };
+  return { slice, customerId, state: fromSaved?.(data) ?? data };
 };
 
 /** What is missing, damaged or of an unknown version starts empty, by itself. */

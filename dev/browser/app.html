@@ -28,6 +28,12 @@
       textarea {
         field-sizing: content;
       }
+      /* As on a phone, a covered screen keeps its size and its scroll position. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        opacity: 0;
+      }
     </style>
   </head>
   <body>

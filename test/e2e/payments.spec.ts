@@ -155,4 +155,7 @@ test('Home shows the oldest bill owed, and the filters and pages show the rest',
     await page.mouse.wheel(0, 2000);
     await expect(app.text('May 2025')).toBeInViewport({ timeout: 300 });
   }).toPass();
+  await app.tap(/^May 2025/);
+  await app.back();
+  await expect(app.text('May 2025')).toBeInViewport();
 });

@@ -15,5 +15,3 @@ export const createFakes = (firestore: Firestore, hostedPageUrl: string) => {
     routers: fakeRouterGateway(firestore, clock),
   };
 };
-
-export type Fakes = ReturnType<typeof createFakes>;

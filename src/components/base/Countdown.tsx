@@ -2,7 +2,7 @@ import { useSecondsLeft } from '../../hooks/useClock';
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-export const formatCountdown = (total: number): string => {
+const formatCountdown = (total: number): string => {
   const hours = Math.floor(total / 3600);
   const minutes = Math.floor((total % 3600) / 60);
   const seconds = twoDigits(total % 60);

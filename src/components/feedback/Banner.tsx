@@ -18,7 +18,7 @@ const ICONS: Record<Tone, IconName> = {
   neutral: 'info',
 };
 
-export interface BannerAction {
+interface BannerAction {
   label: string;
   onPress(): void;
 }

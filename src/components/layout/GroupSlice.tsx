@@ -32,12 +32,12 @@ const styles = StyleSheet.create({
   first: {
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
-    paddingTop: 2,
+    // In place of the divider: rows that differ by a pixel leave a seam in the list.
+    paddingTop: 1,
   },
   last: {
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
-    paddingBottom: 2,
   },
 });
 

@@ -11,13 +11,39 @@ export interface ToastContent {
   onPress?(): void;
 }
 
-export const showToast = (content: ToastContent): void => {
-  AccessibilityInfo.announceForAccessibility(content.title);
-  Toast.show({
-    type: 'card',
-    props: content,
-    visibilityTime: content.text ? 7000 : 2000,
-  });
+/** The first is on the screen. */
+let queue: ToastContent[] = [];
+
+const showFirst = (): void => {
+  const [content] = queue;
+  if (content) {
+    AccessibilityInfo.announceForAccessibility(content.title);
+    Toast.show({
+      type: 'card',
+      props: content,
+      visibilityTime: content.text ? 6000 : 2000,
+      onHide: () => {
+        queue = queue.filter(other => other !== content);
+        showFirst();
+      },
+    });
+  }
 };
 
-export const hideToast = (): void => Toast.hide();
+/** Answers a tap at once, in place of whatever is showing. */
+export const showToast = (content: ToastContent): void => {
+  queue = [content, ...queue.slice(1)];
+  showFirst();
+};
+
+/** Waits its turn, so that of two pushes that arrive together both are seen. */
+export const queueToast = (content: ToastContent): void => {
+  if (queue.push(content) === 1) {
+    showFirst();
+  }
+};
+
+export const clearToasts = (): void => {
+  queue = [];
+  Toast.hide();
+};

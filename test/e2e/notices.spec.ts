@@ -98,3 +98,17 @@ test('a toggle saves at once, says when it has not, and is disabled offline', as
   await app.showsNo('Not saved yet');
   expect(await saved()).toMatchObject({ whatsapp: true, billDue: false });
 });
+
+test('two pushes that arrive together each get their banner', async ({
+  app,
+}) => {
+  const subscriber = await provider.subscriber({ language: 'en' });
+  await provider.sweep();
+  await provider.at('2027-07-15 09:00');
+  await app.signIn(subscriber);
+  await provider.sweep();
+  await Promise.all([
+    app.shows('Your July bill is ready'),
+    app.shows('Your June bill was due on 25 June'),
+  ]);
+});

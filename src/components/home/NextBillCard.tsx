@@ -104,7 +104,7 @@ const NextBillCard = () => {
     );
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, others.length > 0 && styles.endsInLink]}>
       <OwedBill bill={oldest} />
       {others.length > 0 && (
         <LinkButton
@@ -118,6 +118,7 @@ const NextBillCard = () => {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
+  endsInLink: { paddingBottom: 4 },
   // It takes nearly all spare room, so the button widens only on a line of its own.
   amount: { ...layout.shrink, flexGrow: 1000 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { parseLink } from '../../../domain/links';
 import { placeOf } from '../../navigation/destinations';
 import { pendingLinkChanged } from '../../store/session';
-import { hideToast, showToast } from '../../utils/toast';
+import { clearToasts, queueToast, showToast } from '../../utils/toast';
 import { useAppSelector, useRuntime } from '../useRuntime';
 
 /** The one place where a tapped push or a `kunang://` link becomes a screen. */
@@ -52,7 +52,7 @@ export const useIncomingLinks = (): void => {
         destination?.to !== 'tickets' ||
         !isEqual(onScreen?.params, { ticketId: destination.id })
       ) {
-        showToast({
+        queueToast({
           icon: 'bell',
           tone: 'accent',
           title,
@@ -64,5 +64,5 @@ export const useIncomingLinks = (): void => {
   }, [push, navigation, store]);
 
   // A banner must not outlast its subscriber's sign-out.
-  useEffect(() => hideToast, []);
+  useEffect(() => clearToasts, []);
 };

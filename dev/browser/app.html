@@ -32,7 +32,6 @@
       #root div[style*='display: none'] {
         display: flex !important;
         visibility: hidden;
-        content-visibility: hidden;
         opacity: 0;
       }
     </style>

@@ -70,7 +70,7 @@ const WifiScreen = () => {
         onRefresh={refresh.run}
         renderItem={({ item, index }) => (
           <GroupSlice first={index === 0} last={index === devices.length - 1}>
-            <DeviceRow device={item} />
+            <DeviceRow {...item} />
           </GroupSlice>
         )}
         header={

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConnectedDevice } from '../../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
@@ -15,11 +16,7 @@ const KINDS: [RegExp, IconName][] = [
   [/./, 'cpu'],
 ];
 
-const DeviceRow = ({
-  device: { hostname, mac, band },
-}: {
-  device: ConnectedDevice;
-}) => {
+const DeviceRow = ({ hostname, mac, band }: ConnectedDevice) => {
   const { t } = useTranslation();
   const format = useFormat();
   const name = hostname?.trim() ?? '';
@@ -40,4 +37,4 @@ const DeviceRow = ({
   );
 };
 
-export default DeviceRow;
+export default memo(DeviceRow);

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { linkTo, type Destination } from '../../../domain/links';
 import { destinationOf } from '../../../domain/notices/kinds';
 import { standingFeeds } from '../../services/feeds';
@@ -27,14 +27,15 @@ export const useHasUnreadAbout = (destination: Destination): boolean =>
 export const useReadOnSight = (destination: Destination): void => {
   const { loadBackend } = useRuntime();
   const ids = useUnreadIdsAbout(destination);
-  const focused = useIsFocused();
   const awake = useAwake();
-  useEffect(() => {
-    if (ids && focused && awake) {
-      // If it is refused the notices simply stay unread.
-      loadBackend().then(backend =>
-        Promise.allSettled([backend.markRead(ids.split(','))]),
-      );
-    }
-  }, [ids, focused, awake, loadBackend]);
+  useFocusEffect(
+    useCallback(() => {
+      if (ids && awake) {
+        // If it is refused the notices simply stay unread.
+        loadBackend().then(backend =>
+          Promise.allSettled([backend.markRead(ids.split(','))]),
+        );
+      }
+    }, [ids, awake, loadBackend]),
+  );
 };
